@@ -1,0 +1,7 @@
+module.exports = {
+    bracketSpacing: false,
+    singleQuote: true,
+    trailingComma: 'all',
+    printWidth: 160,
+    tabWidth: 4,
+};
