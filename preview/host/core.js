@@ -1,0 +1,101 @@
+// The C core for Node, with the methods and events that the watch's WristPty and WristPrefix modules have.
+import {StringDecoder} from 'node:string_decoder';
+import {setImmediate} from 'node:timers';
+import {buildAddon} from '../../native/build.js';
+
+const loadAddon = () => {
+    const addon = {exports: {}};
+
+    process.dlopen(addon, buildAddon());
+
+    return addon.exports;
+};
+
+const encode = (text) => {
+    if (typeof text !== 'string') {
+        throw new TypeError(`Expected a string, not ${typeof text}`);
+    }
+
+    return Buffer.from(text);
+};
+
+const failure = (code, message) => Object.assign(new Error(message), {code});
+
+/** Makes a call asynchronous. Under Jest the addon's values belong to another realm, so its errors are made anew. */
+const promising =
+    (call) =>
+    async (...values) => {
+        try {
+            return await call(...values);
+        } catch (error) {
+            throw failure(error.code ?? 'EINVAL', error.message);
+        }
+    };
+
+/** Turns the addon's events into the contract's. A terminal has its own decoder, since a batch can end inside a character. */
+const createReceivers = (emit) => {
+    const decoders = new Map();
+
+    return {
+        output: (id, bytes) => {
+            if (!decoders.has(id)) {
+                decoders.set(id, new StringDecoder());
+            }
+
+            emit('ptyOutput', {id, text: decoders.get(id).write(bytes)});
+        },
+        exit: (id, code) => {
+            const text = decoders.get(id)?.end();
+
+            decoders.delete(id);
+
+            if (text) {
+                emit('ptyOutput', {id, text});
+            }
+
+            emit('ptyExit', {id, code});
+        },
+        request: (id, bytes) => emit('socketRequest', {id, line: bytes.toString()}),
+    };
+};
+
+/** `emit(name, payload)` gets the events. Node keeps running until `close`, after which nothing is emitted. */
+export const createCore = (emit) => {
+    const addon = loadAddon();
+    const receivers = createReceivers(emit);
+
+    // N-API delivers up to 1,000 events without a turn of the event loop, which would let a flood keep a Ctrl-C waiting.
+    let handle = addon.open((name, id, detail) => setImmediate(() => handle && receivers[name](id, detail)));
+
+    const tell = (name, ...values) => {
+        if (handle) {
+            addon[name](handle, ...values);
+        }
+    };
+
+    const ask = (name, ...values) => {
+        if (!handle) {
+            throw failure('EBADF', 'The core is closed');
+        }
+
+        return addon[name](handle, ...values);
+    };
+
+    return {
+        Pty: {
+            spawn: promising((id, file, argv, env, cwd, cols, rows) =>
+                ask('spawn', id, [file, cwd].map(encode), argv.map(encode), env.map(encode), cols, rows),
+            ),
+            write: (id, text) => tell('write', id, encode(text)),
+            resize: (id, cols, rows) => tell('resize', id, cols, rows),
+            kill: (id) => tell('kill', id),
+            acknowledge: (id) => tell('acknowledge', id),
+            readsSecret: promising((id) => handle !== null && ask('readsSecret', id)),
+        },
+        Prefix: {},
+        close: () => {
+            tell('close');
+            handle = null;
+        },
+    };
+};
