@@ -1,0 +1,19 @@
+import React from 'react';
+import {Pressable} from 'react-native';
+import {useTheme} from '../../hooks/useTheme.js';
+
+/** A card that can be tapped. `label` is what a screen reader says for all of it. */
+export const CardRow = ({label, shared = false, children, ...rest}) => {
+    const {styles} = useTheme();
+
+    return (
+        <Pressable
+            role="button"
+            aria-label={label}
+            style={({pressed}) => [styles.card, shared ? styles.grow : styles.row, pressed && styles.pressed]}
+            {...rest}
+        >
+            {children}
+        </Pressable>
+    );
+};

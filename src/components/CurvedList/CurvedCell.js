@@ -1,0 +1,39 @@
+import React, {createContext, useContext} from 'react';
+import {View} from 'react-native';
+import Animated, {interpolate, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import {useTheme} from '../../hooks/useTheme.js';
+import {FACE} from '../../Styles.js';
+import {fitToCircle} from './fitToCircle.js';
+
+const RADIUS = FACE / 2;
+
+const MIN_SCALE = 0.3;
+
+/** The list's scroll offset, as a shared value. */
+export const ScrollOffset = createContext(null);
+
+export const CurvedCell = ({children, onLayout, onFocusCapture}) => {
+    const {styles} = useTheme();
+    const offset = useContext(ScrollOffset);
+    const box = useSharedValue({y: 0, width: 0, height: 0});
+
+    const curve = useAnimatedStyle(() => {
+        const {y, width, height} = box.get();
+        const {scale, shift} = fitToCircle({top: y - offset.get() - RADIUS, width, height}, RADIUS);
+
+        return {opacity: interpolate(scale, [MIN_SCALE, 0.65], [0, 1], 'clamp'), transform: [{translateY: shift}, {scale: Math.max(scale, MIN_SCALE)}]};
+    });
+
+    const measure = (event) => {
+        const {y, width, height} = event.nativeEvent.layout;
+
+        box.set({y, width, height});
+        onLayout?.(event);
+    };
+
+    return (
+        <View style={styles.listCell} onLayout={measure} onFocusCapture={onFocusCapture}>
+            <Animated.View style={curve}>{children}</Animated.View>
+        </View>
+    );
+};

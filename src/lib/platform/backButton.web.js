@@ -1,0 +1,3 @@
+import {onNative} from './native.web.js';
+
+export const onBackButton = (listener) => onNative('backButton', listener);

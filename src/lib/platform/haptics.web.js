@@ -1,0 +1,5 @@
+import {System} from './native.web.js';
+
+export const keyFeedback = () => System.vibrate('key');
+
+export const bellFeedback = () => System.vibrate('bell');
