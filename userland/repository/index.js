@@ -1,0 +1,3 @@
+export {createKey, loadKey} from './keys.js';
+export {serveRepository} from './server.js';
+export {currentIndex, signIndex, writeIndex} from './sign.js';
