@@ -1,0 +1,249 @@
+import {MAX_SIZE} from '../limits.js';
+import {INK_PLANE, PAPER_PLANE, Pen, PLANE_COUNT, UNDERLINE_PLANE} from './style.js';
+
+// Control characters are never printed, so two of them are free to stand for what one UTF-16 unit cannot say.
+
+/** The second column of a wide character. */
+export const TAIL = '\x00';
+
+/** A cell that takes several units (an astral or combined character). Its text is in `clusters`. */
+export const CLUSTER = '\x01';
+
+const BLANKS = ' '.repeat(MAX_SIZE);
+
+const eraser = new Pen();
+
+/**
+ * One row of cells. The characters are a string with one unit a column, so that a run of text is stored with a
+ * few native calls and no work per character. Columns past the end of `text` are blank and have the default style.
+ */
+export class Line {
+    constructor(cols) {
+        this.cols = cols;
+        this.text = '';
+
+        // The planes of style words, one after another. Those that are not named in `planes` are all zeros.
+        this.styles = null;
+        this.planes = 0;
+
+        // Text by column. An entry counts only where `text` has CLUSTER, so overwriting needs no clean-up.
+        this.clusters = null;
+
+        // Whether the next line continues this one.
+        this.wrapped = false;
+
+        // The view's name for this content. Every change zeroes it, which is all that damage tracking costs.
+        this.stamp = 0;
+    }
+
+    clear(paper) {
+        if (this.planes !== 0) {
+            this.styles.fill(0);
+            this.planes = 0;
+        }
+
+        this.text = '';
+        this.clusters = null;
+        this.wrapped = false;
+        this.stamp = 0;
+
+        if (paper !== 0) {
+            this.erase(0, this.cols, paper);
+        }
+    }
+
+    /** Puts `cells`, one unit a column, at column x. With no pen, the columns keep their styles. */
+    write(x, cells, pen) {
+        const text = this.text;
+        const length = text.length;
+        const end = x + cells.length;
+
+        if (x === length) {
+            this.text = text + cells;
+        } else if (x > length) {
+            this.text = text + BLANKS.slice(0, x - length) + cells;
+        } else {
+            // Half of a wide character cannot be shown, so the half that is left becomes a blank.
+            const before = x === 0 ? '' : text[x] === TAIL ? text.slice(0, x - 1) + ' ' : text.slice(0, x);
+
+            if (end >= length) {
+                this.text = before + cells;
+            } else {
+                this.text = before + cells + (text[end] === TAIL ? ' ' + text.slice(end + 1) : text.slice(end));
+            }
+        }
+
+        this.stamp = 0;
+
+        if (pen !== null) {
+            const planes = x < length ? pen.planes | this.planes : pen.planes;
+
+            if (planes !== 0) {
+                this.paint(x, end, pen, planes);
+            }
+        }
+    }
+
+    /** Gives columns [from, to) the pen's words in the named planes. */
+    paint(from, to, pen, planes) {
+        const styles = (planes & ~this.planes) === 0 ? this.styles : this.addPlanes(planes);
+        const cols = this.cols;
+
+        // A call to fill costs as much as six stores, and pictures change colour at every cell.
+        if (to - from === 1) {
+            styles[from] = pen.ink;
+            styles[cols + from] = pen.paper;
+            styles[2 * cols + from] = pen.underline;
+
+            return;
+        }
+
+        if ((planes & INK_PLANE) !== 0) {
+            styles.fill(pen.ink, from, to);
+        }
+
+        if ((planes & PAPER_PLANE) !== 0) {
+            styles.fill(pen.paper, cols + from, cols + to);
+        }
+
+        if ((planes & UNDERLINE_PLANE) !== 0) {
+            styles.fill(pen.underline, 2 * cols + from, 2 * cols + to);
+        }
+    }
+
+    addPlanes(planes) {
+        this.planes |= planes;
+        this.styles ??= new Int32Array(PLANE_COUNT * this.cols);
+
+        return this.styles;
+    }
+
+    /** Blanks columns [from, to) with the background colour `paper`. */
+    erase(from, to, paper) {
+        const text = this.text;
+
+        if (to === this.cols) {
+            this.wrapped = false;
+        }
+
+        if (from >= to || (paper === 0 && from >= text.length)) {
+            return;
+        }
+
+        eraser.set(0, paper, 0);
+
+        if (paper !== 0 || to < text.length) {
+            this.write(from, BLANKS.slice(0, to - from), eraser);
+
+            return;
+        }
+
+        if (this.planes !== 0) {
+            this.paint(from, text.length, eraser, this.planes);
+        }
+
+        this.text = text[from] === TAIL ? text.slice(0, from - 1) + ' ' : text.slice(0, from);
+        this.stamp = 0;
+    }
+
+    /** Copies columns [from, to) of `source`, which may be this line, to column x. */
+    copy(x, source, from, to) {
+        const text = source.text;
+        const count = Math.max(0, Math.min(to, text.length) - from);
+
+        if (count > 0) {
+            let cells = text.slice(from, from + count);
+
+            if (cells[0] === TAIL) {
+                cells = ' ' + cells.slice(1);
+            }
+
+            if (to < text.length && text[to] === TAIL) {
+                cells = cells.slice(0, -1) + ' ';
+            }
+
+            this.copyStyles(x, source, from, from + count);
+            source.clusters?.slice(from, from + count).forEach((cluster, i) => this.setCluster(x + i, cluster));
+            this.write(x, cells, null);
+        }
+
+        if (count < to - from) {
+            this.erase(x + count, x + to - from, 0);
+        }
+    }
+
+    copyStyles(x, source, from, to) {
+        const planes = this.planes | source.planes;
+
+        for (let plane = 0; planes >> plane !== 0; plane++) {
+            const start = plane * this.cols + x;
+
+            if ((source.planes & (1 << plane)) !== 0) {
+                this.addPlanes(1 << plane).set(source.styles.subarray(plane * source.cols + from, plane * source.cols + to), start);
+            } else if ((this.planes & (1 << plane)) !== 0) {
+                this.styles.fill(0, start, start + to - from);
+            }
+        }
+    }
+
+    /** Moves the cells of [from, to) right by `count` columns, or left if it is negative, and blanks the gap. */
+    shift(from, to, count, paper) {
+        const distance = Math.min(Math.abs(count), to - from);
+
+        if (count > 0) {
+            this.copy(from + distance, this, from, to - distance);
+            this.erase(from, from + distance, paper);
+        } else {
+            this.copy(from, this, from + distance, to);
+            this.erase(to - distance, to, paper);
+        }
+    }
+
+    /** Makes the blanks up to column `end` part of the text, so that they can be styled or wrapped. */
+    extend(end) {
+        if (end > this.text.length) {
+            this.write(end, '', null);
+        }
+    }
+
+    setCluster(x, cluster) {
+        this.clusters ??= [];
+        this.clusters[x] = cluster;
+    }
+
+    /** Changes the character at column x, and leaves its width and style. */
+    replaceChar(x, char) {
+        this.text = this.text.slice(0, x) + CLUSTER + this.text.slice(x + 1);
+        this.stamp = 0;
+        this.setCluster(x, char);
+    }
+
+    /** The character at column x, which is '' in the second column of a wide one. */
+    charAt(x) {
+        const unit = x < this.text.length ? this.text[x] : ' ';
+
+        if (unit === CLUSTER) {
+            return this.clusters[x];
+        }
+
+        return unit === TAIL ? '' : unit;
+    }
+
+    /** Loads the style of column x into `pen`. */
+    styleAt(x, pen) {
+        const {styles, cols} = this;
+
+        if (this.planes === 0) {
+            pen.set(0, 0, 0);
+        } else {
+            pen.set(styles[x], styles[cols + x], styles[2 * cols + x]);
+        }
+
+        return pen;
+    }
+
+    /** The line as it reads: each character once, with trailing blanks kept. */
+    toString() {
+        return this.text.replace(/[\x00\x01]/g, (unit, x) => this.charAt(x));
+    }
+}

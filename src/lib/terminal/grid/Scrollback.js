@@ -1,0 +1,84 @@
+import {pack, unpack, withoutWrap} from './record.js';
+
+/** A ring of the lines that have left the top of the screen. Index 0 is the oldest. */
+export class Scrollback {
+    constructor(capacity) {
+        this.capacity = capacity;
+        this.clear();
+    }
+
+    clear() {
+        this.records = [];
+        this.stamps = [];
+        this.start = 0;
+        this.length = 0;
+
+        // How many lines the reader has scrolled back.
+        this.viewOffset = 0;
+    }
+
+    slot(index) {
+        return (this.start + index) % this.capacity;
+    }
+
+    push(line) {
+        const capacity = this.capacity;
+
+        if (capacity === 0) {
+            return;
+        }
+
+        const record = pack(line);
+        const slot = (this.start + this.length) % capacity;
+
+        // V8 keeps a joined string as pointers to its pieces, and a piece as a pointer into the whole chunk of
+        // output that it was cut from. Reading a character makes it copy the record and let go of those chunks.
+        record.charCodeAt(0);
+
+        this.records[slot] = record;
+        this.stamps[slot] = line.stamp;
+
+        if (this.length < capacity) {
+            this.length++;
+        } else {
+            this.start = (slot + 1) % capacity;
+        }
+
+        if (this.viewOffset !== 0 && this.viewOffset < this.length) {
+            this.viewOffset++;
+        }
+    }
+
+    /** Loads the line at `index` into `line`. */
+    read(index, line) {
+        return unpack(this.records[this.slot(index)], line);
+    }
+
+    /** Moves the newest line into `line`. */
+    pop(line) {
+        this.length--;
+        this.read(this.length, line);
+    }
+
+    /** Ends the newest line, because the screen row that continued it is gone. */
+    endLastLine() {
+        if (this.length > 0) {
+            const slot = this.slot(this.length - 1);
+
+            this.records[slot] = withoutWrap(this.records[slot]);
+        }
+    }
+
+    /** Keeps the newest lines that fit. */
+    setCapacity(capacity) {
+        const length = Math.min(this.length, capacity);
+        const slots = Array.from({length}, (_, i) => this.slot(this.length - length + i));
+
+        this.records = slots.map((slot) => this.records[slot]);
+        this.stamps = slots.map((slot) => this.stamps[slot]);
+        this.capacity = capacity;
+        this.start = 0;
+        this.length = length;
+        this.viewOffset = Math.min(this.viewOffset, length);
+    }
+}

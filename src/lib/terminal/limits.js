@@ -1,0 +1,24 @@
+// Output is untrusted, so everything that it can grow has a bound. docs/emulator.md lists them.
+
+/** Parameters of one control sequence, sub-parameters included. Later ones are ignored. */
+export const MAX_PARAMS = 32;
+
+export const MAX_PARAM_VALUE = 65535;
+
+/** UTF-16 units in an OSC or DCS string. A longer string is discarded whole. */
+export const MAX_STRING = 8192;
+
+/** UTF-16 units in one cell: a character and its combining marks. */
+export const MAX_CLUSTER = 12;
+
+export const MAX_TITLE = 256;
+
+export const MAX_TITLE_STACK = 10;
+
+/** Characters of replies to one write. Queries past it go unanswered. */
+export const MAX_REPLIES = 16384;
+
+/** Columns, and rows. */
+export const MAX_SIZE = 1000;
+
+export const MAX_SCROLLBACK = 100000;

@@ -1,0 +1,23 @@
+import {eastAsianWidth} from 'get-east-asian-width';
+
+// As in wcwidth, which is what programs lay out by: marks, format characters other than the soft hyphen,
+// and the Hangul vowels and finals that join the syllable before them.
+const ZERO_WIDTH = /(?!\u00ad)[\p{Mn}\p{Me}\p{Cf}\u1160-\u11ff\ud7b0-\ud7ff]/u;
+
+/** Each width plus one, for the first two planes. Zero means that it has not been looked up yet. */
+export const knownWidths = new Uint8Array(0x20000);
+
+/** The columns that a code point takes: 0, 1 or 2. */
+export const widthOf = (codePoint) => {
+    if (codePoint < knownWidths.length && knownWidths[codePoint] !== 0) {
+        return knownWidths[codePoint] - 1;
+    }
+
+    const width = ZERO_WIDTH.test(String.fromCodePoint(codePoint)) ? 0 : eastAsianWidth(codePoint);
+
+    if (codePoint < knownWidths.length) {
+        knownWidths[codePoint] = width + 1;
+    }
+
+    return width;
+};

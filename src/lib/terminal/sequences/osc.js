@@ -1,0 +1,116 @@
+// Operating system commands: the title, the working directory and colours.
+import {toHex} from '../grid/style.js';
+import {MAX_TITLE} from '../limits.js';
+
+/** Controls, and the marks that would reorder the text around a title. */
+const UNPRINTABLE = /[\x00-\x1f\x7f-\x9f\u2028-\u202e\u2066-\u2069]/g;
+
+const setTitle = (screen, text) => {
+    screen.title = text
+        .replace(UNPRINTABLE, '')
+        .slice(0, MAX_TITLE)
+        .replace(/[\ud800-\udbff]$/, '');
+};
+
+const decodePath = (path) => {
+    try {
+        return decodeURIComponent(path);
+    } catch {
+        // Simple prompts send the path with no escaping, so a stray % is part of it.
+        return path;
+    }
+};
+
+const setDirectory = (screen, url) => {
+    const path = decodePath(/^file:\/\/[^/]*(\/[^]*)$/.exec(url)?.[1] ?? '');
+
+    if (path !== '' && path.search(UNPRINTABLE) === -1) {
+        screen.cwd = path;
+    }
+};
+
+/** Reads X11's `rgb:r/g/b`, whose channels are scaled, or its `#rgb`, whose channels are the high digits. */
+const parseColor = (spec) => {
+    const join = (channels) => toHex((channels[0] << 16) | (channels[1] << 8) | channels[2]);
+
+    if (/^rgb:[\da-f]{1,4}\/[\da-f]{1,4}\/[\da-f]{1,4}$/i.test(spec)) {
+        const channels = spec.slice(4).split('/');
+
+        return join(channels.map((digits) => parseInt(digits.repeat(2).slice(0, 2), 16)));
+    }
+
+    if (/^#([\da-f]{3}){1,4}$/i.test(spec)) {
+        const size = (spec.length - 1) / 3;
+        const channels = [0, 1, 2].map((i) => spec.slice(1 + i * size, 1 + (i + 1) * size));
+
+        return join(channels.map((digits) => parseInt(`${digits}0`.slice(0, 2), 16)));
+    }
+
+    return null;
+};
+
+const formatColor = (hex) => `rgb:${[1, 3, 5].map((i) => hex.slice(i, i + 2).repeat(2)).join('/')}`;
+
+const setOrReportColor = (screen, key, spec, label, terminator) => {
+    const color = parseColor(spec);
+
+    if (color !== null) {
+        screen.colors.set(key, color);
+    } else if (spec === '?') {
+        screen.reply(`\x1b]${label};${formatColor(screen.colors.get(key))}${terminator}`);
+    }
+};
+
+const isColorIndex = (text) => /^\d{1,3}$/.test(text) && Number(text) < 256;
+
+/** Pairs of an index and a colour. */
+const changeIndexedColors = (screen, text, terminator) => {
+    const fields = text.split(';');
+
+    for (let i = 0; i + 1 < fields.length && isColorIndex(fields[i]); i += 2) {
+        setOrReportColor(screen, Number(fields[i]), fields[i + 1], `4;${Number(fields[i])}`, terminator);
+    }
+};
+
+const resetIndexedColors = ({colors}, text) => {
+    if (text === '') {
+        colors.resetWhere((key) => typeof key === 'number');
+    } else {
+        text.split(';')
+            .filter(isColorIndex)
+            .forEach((index) => colors.reset(Number(index)));
+    }
+};
+
+const DYNAMIC_COLORS = {10: 'foreground', 11: 'background', 12: 'cursor'};
+
+/** Each further field is for the next number. */
+const changeDynamicColors = (first) => (screen, text, terminator) => {
+    text.split(';', 13 - first).forEach((spec, i) => setOrReportColor(screen, DYNAMIC_COLORS[first + i], spec, first + i, terminator));
+};
+
+const resetDynamicColor = (number) => (screen) => screen.colors.reset(DYNAMIC_COLORS[number]);
+
+const COMMANDS = {
+    0: setTitle,
+    2: setTitle,
+    4: changeIndexedColors,
+    7: setDirectory,
+    10: changeDynamicColors(10),
+    11: changeDynamicColors(11),
+    12: changeDynamicColors(12),
+    104: resetIndexedColors,
+    110: resetDynamicColor(10),
+    111: resetDynamicColor(11),
+    112: resetDynamicColor(12),
+};
+
+const OSC = (screen, body, terminator) => {
+    const match = /^(\d{1,4})(?:;|$)/.exec(body);
+
+    if (match !== null) {
+        COMMANDS[Number(match[1])]?.(screen, body.slice(match[0].length), terminator);
+    }
+};
+
+export const strings = {']': OSC};
