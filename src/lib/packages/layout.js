@@ -1,0 +1,20 @@
+/** Where everything lives under the app's private folder. docs/packages.md describes the formats. */
+export const layoutOf = (filesDir) => {
+    const usr = `${filesDir}/usr`;
+    const state = `${filesDir}/state/packages`;
+
+    return {
+        usr,
+        home: `${filesDir}/home`,
+        socket: `${usr}/var/run/app.sock`,
+        state,
+        index: `${state}/index.json`,
+        resetMark: `${state}/resetting`,
+        records: `${state}/installed`,
+        archives: `${state}/archives`,
+        unreadable: `${state}/unreadable`,
+        // Whatever is in these two belongs to a job that is running, or to one that was killed.
+        downloads: `${state}/downloads`,
+        staging: `${state}/staging`,
+    };
+};

@@ -1,0 +1,1 @@
+export {Files as files} from './native.web.js';

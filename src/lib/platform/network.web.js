@@ -1,0 +1,3 @@
+import {controls} from './native.web.js';
+
+export const isOnline = async () => !controls.offline;
