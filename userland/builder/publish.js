@@ -1,0 +1,80 @@
+// Copies what was built into build/: the base for the APK, and the repository with its licences and sources.
+import {copyFileSync, cpSync, existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync} from 'node:fs';
+import path from 'node:path';
+import {ROOT} from '../../scripts/paths.cjs';
+import {PACKAGES} from '../recipes/index.js';
+import {currentIndex, writeIndex} from '../repository/index.js';
+import {baseFolder, REPOSITORY, USERLAND} from '../targets.js';
+import {cached, cachePath, contentOf, fingerprint} from './cache.js';
+import {runScript} from './shell.js';
+
+/** Replaces a file by rename, since a running preview has the old one mapped. */
+const place = (from, to) => {
+    if (existsSync(to) && readFileSync(to).equals(readFileSync(from))) {
+        return;
+    }
+
+    mkdirSync(path.dirname(to), {recursive: true});
+    copyFileSync(from, `${to}.${process.pid}`);
+    renameSync(`${to}.${process.pid}`, to);
+};
+
+export const publishBase = ({arch, loader, archive}) => {
+    place(loader, path.join(baseFolder(arch), 'loader'));
+    place(archive, path.join(baseFolder(arch), 'base.tar.gz'));
+};
+
+/** The GPL counts the scripts that control a build as part of its source. */
+const publishRecipes = async () => {
+    const script = `tar -cC "$ROOT" --sort=name --owner=0 --group=0 --numeric-owner --mode=go=rX --mtime="@$SOURCE_DATE_EPOCH" userland scripts/paths.cjs scripts/system.js |
+        gzip -9 --no-name > output/recipes.tar.gz`;
+    const key = fingerprint(script, [USERLAND, path.join(ROOT, 'scripts')].map(contentOf));
+    const folder = await cached(cachePath('archives', `recipes-${key}`), (output, scratch) => runScript(script, {cwd: scratch, env: {ROOT}}));
+
+    place(path.join(folder, 'recipes.tar.gz'), path.join(REPOSITORY, 'source/recipes.tar.gz'));
+};
+
+export const publishSources = async (stages) => {
+    for (const {source, folder} of new Set(stages)) {
+        const published = path.join(REPOSITORY, 'source', source.name);
+
+        // File names carry their versions, so older sources stay for the watches that still run them.
+        cpSync(source.folder, published, {recursive: true, force: false});
+        cpSync(path.join(folder, 'licences'), path.join(REPOSITORY, 'licenses', source.name), {recursive: true});
+    }
+
+    await publishRecipes();
+};
+
+const toMeta = ({name, arch, description, depends, sizeBytes, installedSizeBytes, sha256, stages: [{source}]}) => ({
+    name,
+    version: source.version.replace(/^.*really/, ''),
+    arch,
+    description,
+    depends,
+    sizeBytes,
+    installedSizeBytes,
+    sha256,
+    // Named by content, so that no cache between the host and a watch can serve a stale archive.
+    path: `pool/${name}_${arch}_${sha256.slice(0, 12)}.tar.gz`,
+});
+
+/** Adds packages to the repository, keeping those of earlier builds, and signs the index. */
+export const publishPackages = (built, keyFile) => {
+    const earlier = currentIndex(REPOSITORY)?.packages ?? [];
+    const fresh = built.map(toMeta);
+    const isKept = (old) =>
+        old.name in PACKAGES && existsSync(path.join(REPOSITORY, old.path)) && !fresh.some(({name, arch}) => name === old.name && arch === old.arch);
+    const packages = [...earlier.filter(isKept), ...fresh].sort((a, b) => (`${a.name} ${a.arch}` < `${b.name} ${b.arch}` ? -1 : 1));
+    const pool = path.join(REPOSITORY, 'pool');
+
+    mkdirSync(pool, {recursive: true});
+    built.forEach(({archive}, i) => place(archive, path.join(REPOSITORY, fresh[i].path)));
+    writeIndex({folder: REPOSITORY, packages, keyFile});
+
+    readdirSync(pool)
+        .filter((file) => !packages.some((meta) => meta.path === `pool/${file}`))
+        .forEach((file) => rmSync(path.join(pool, file)));
+
+    return fresh;
+};

@@ -1,0 +1,38 @@
+export const git = {
+    source: 'git',
+    licences: ['COPYING'],
+    needs: ['curl'],
+    build: `
+        cat > config.mak <<END
+prefix = $PREFIX
+CC = $CC
+AR = $HOST-ar
+CFLAGS = $CFLAGS
+CURL_CONFIG = true
+CURL_LDFLAGS = -lcurl
+CSPRNG_METHOD = getrandom
+INSTALL_SYMLINKS = yes
+SKIP_DASHED_BUILT_INS = yes
+LINK_FUZZ_PROGRAMS =
+$(printf 'NO_%s = yes\\n' EXPAT GETTEXT GITWEB OPENSSL PERL PYTHON REGEX TCLTK)
+END
+        # Its own install target would also build the servers and the test suite's programs.
+        scripts=(git-{merge-octopus,merge-one-file,merge-resolve,request-pull,sh-i18n,sh-setup,submodule})
+        make git git-remote-http "\${scripts[@]}"
+        make -C templates install prefix="$PREFIX"
+        rm "$OUT"/share/git-core/templates/hooks/*.sample
+
+        cp git "$OUT/bin"
+        install -Dt "$OUT/libexec/git-core" git-remote-http "\${scripts[@]}"
+        ln -s git-remote-http "$OUT/libexec/git-core/git-remote-https"
+
+        # A clone or push between two folders on the watch starts these by name.
+        for name in git git-receive-pack git-upload-pack; do ln -s ../../bin/git "$OUT/libexec/git-core/$name"; done
+
+        # Archives hold no empty folders, and people expect .git/hooks to exist.
+        echo 'Put executable hooks, such as pre-commit, in this folder.' > "$OUT/share/git-core/templates/hooks/README"
+    `,
+    packages: {
+        git: {description: 'Distributed version control', depends: ['libcurl', 'zlib'], files: /^(bin|libexec|share)\//},
+    },
+};

@@ -1,0 +1,36 @@
+import {allowlistHeader} from '../android/syscalls.js';
+
+export const musl = {
+    source: 'musl',
+    licences: ['COPYRIGHT'],
+    inputs: ['libc'],
+    // The overlay adds no header and exports no symbol, so changing it rebuilds nothing else.
+    keepsInterface: true,
+    generate: (target) => ({'src/internal/allowlist.h': allowlistHeader(target)}),
+    edits: [
+        ['src/internal/syscall.h', '#ifdef SYS_open\n', '#include "../android/gate.h"\n\n#ifdef SYS_open\n'],
+        ['ldso/dynlink.c', '#include "dynlink.h"\n', '#include "dynlink.h"\n#include "../src/android/android.h"\n'],
+        ['ldso/dynlink.c', '"/lib:/usr/local/lib:/usr/lib"', 'ANDROID_PREFIX "/lib:" ANDROID_PREFIX "/local/lib"'],
+        [
+            'ldso/dynlink.c',
+            'close(fd);\n\t\tldso.name = ldname;\n\t\tapp.name = argv[0];',
+            '__android_note_program(fd, argv[0]);\n\t\tclose(fd);\n\t\tldso.name = "ld.so";\n\t\tapp.name = (char *)__android_program();',
+        ],
+        ['ldso/dynlink.c', 'argv[0] = replace_argv0;', '__android_take_name(argv_orig, argv, replace_argv0);'],
+        ['src/process/posix_spawn.c', 'char stack[1024+PATH_MAX];', 'char stack[__android_exec_stack(argv)];'],
+        ['src/process/execvp.c', '"/usr/local/bin:/bin:/usr/bin"', '"/usr/bin:/system/bin"'],
+        ['src/network/lookup_name.c', 'name_from_dns_search(buf, canon, name, family);', '__android_resolve(buf, name, family);'],
+        // No name server would answer a reverse query, and waiting for one takes seconds.
+        ['src/network/getnameinfo.c', '__res_send(query, qlen, reply, sizeof reply)', '0'],
+        // Android denies hard links.
+        ['src/thread/sem_open.c', '#include <semaphore.h>', '#define _GNU_SOURCE\n#include <semaphore.h>'],
+        ['src/thread/sem_open.c', 'link(tmp, name)', 'renameat2(AT_FDCWD, tmp, AT_FDCWD, name, RENAME_NOREPLACE)'],
+    ],
+    build: `
+        cp -r "$USERLAND/libc/src" .
+        rm src/passwd/getpw_a.c src/passwd/getgr_a.c
+        CC=$DEBIAN_CC CFLAGS= LDFLAGS="-Wl,-z,max-page-size=16384" CPPFLAGS="-DANDROID_FILES=\\\\\\"$FILES\\\\\\"" configure --disable-static --disable-wrapper
+        make install-libs install-headers LDSO_PATHNAME=/unused
+        "$HOST-strip" --strip-unneeded --remove-section=.comment "$OUT/lib/libc.so"
+    `,
+};

@@ -1,0 +1,18 @@
+export const ncurses = {
+    source: 'ncurses',
+    licences: ['COPYING'],
+    tools: {'ncurses-bin': 'tic'},
+    build: `
+        configure --with-shared --enable-widec --enable-overwrite --with-build-cc=gcc --with-default-terminfo-dir="$PREFIX/share/terminfo" \\
+            --without-{ada,cxx,cxx-binding,debug,gpm,manpages,normal,progs,tests} --disable-{db-install,stripping}
+        make -C include install
+        make -C ncurses install
+        make -C panel install
+
+        mkdir -p "$OUT/share/terminfo"
+        tic -x -o "$OUT/share/terminfo" -e dumb,screen-256color,vt100,xterm,xterm-256color misc/terminfo.src
+    `,
+    packages: {
+        ncurses: {description: 'Terminal screen library and terminfo entries', files: /^(lib\/lib(ncurses|panel)w\.so\.|share\/terminfo\/)/},
+    },
+};

@@ -1,0 +1,70 @@
+const SOURCE = {
+    source: 'python3.13',
+    licences: ['LICENSE'],
+    // These fit Python to Debian's own layout and packages. The fixes, security and other, all stay.
+    skipPatches:
+        /^(deb-locations|destshared|disable-sem|distutils|ensurepip|gdbm|langpack|link-opt|makefile-boot|min-|multiarch|profiled|setup-mod|stable-abi|sysconfig|test-freeze|tkinter|Add-Debian)/,
+};
+
+/** A cross build needs the same Python running on the build machine. This one is never shipped, so it is built for speed of building. */
+export const buildPython = {
+    ...SOURCE,
+    portable: true,
+    tools: {'zlib1g-dev': '/usr/include/zlib.h'},
+    build: `
+        printf '%s\\n' '*disabled*' _{asyncio,bz2,ctypes,curses,curses_panel,dbm,decimal,elementtree,gdbm,hashlib,lzma,sqlite3,ssl,tkinter,uuid} \\
+            _codecs_{cn,hk,iso2022,jp,kr,tw} pyexpat readline > Modules/Setup.local
+        ./configure --prefix=/build-python --disable-test-modules --without-{ensurepip,mimalloc,static-libpython} OPT=-DNDEBUG CFLAGS=-O0
+        make
+        make install COMPILEALL_OPTS=--help
+        mv "$DESTDIR/build-python" "$OUT"
+    `,
+};
+
+export const python = {
+    ...SOURCE,
+    needs: ['buildPython', 'bzip2', 'expat', 'libffi', 'openssl', 'readline', 'sqlite', 'xz', 'zlib'],
+    edits: [
+        // pip is a package of its own, and a venv is still useful without it.
+        [
+            'Lib/venv/__init__.py',
+            '        """Installs or upgrades pip in a virtual environment"""\n',
+            `        """Installs or upgrades pip in a virtual environment"""
+        if not os.path.isdir(sysconfig.get_config_var('WHEEL_PKG_DIR')):
+            print('This venv has no pip. For one that has, first run: pkg install pip', file=sys.stderr)
+            return
+`,
+        ],
+    ],
+    build: `
+        python=$SYSROOT/build-python/bin/python3.13
+        printf '%s\\n' '*disabled*' _{dbm,gdbm,tkinter,uuid} > Modules/Setup.local
+        configure --with-build-python="$python" --with-system-expat --with-wheel-pkg-dir="$PREFIX/share/python-wheels" --enable-ipv6 \\
+            --with-tzpath="$PREFIX/share/zoneinfo" --disable-test-modules --without-{ensurepip,mimalloc,static-libpython} --with-computed-gotos \\
+            OPT=-DNDEBUG ac_cv_file__dev_ptmx=yes ac_cv_file__dev_ptc=no ac_cv_buggy_getaddrinfo=no ac_cv_working_tzset=yes \\
+            ac_cv_posix_semaphores_enabled=yes ac_cv_broken_sem_getvalue=no ac_cv_pthread_system_supported=yes ac_cv_aligned_required=no \\
+            ac_cv_func_{link,linkat}=no
+        make
+        make install COMPILEALL_OPTS=--help
+        ln -s python3 "$OUT/bin/python"
+
+        cd "$OUT/lib/python3.13"
+        rm -rf config-* ensurepip/_bundled idlelib pydoc_data test tkinter turtle.py turtledemo venv/scripts/nt
+        find . -name __pycache__ -prune -exec rm -r {} +
+        sed -i "s|$SCRATCH|.|g" _sysconfigdata_*.py
+
+        # A watch would take seconds to compile what one import needs. Hashes stand in for file times, which archives do not keep.
+        "$python" -m compileall -q -j0 --invalidation-mode=unchecked-hash -s "$DESTDIR" -p / "$PWD"
+
+        # The newer prompt needs an ioctl that Android may deny on a PTY.
+        mkdir -p "$OUT/etc/profile.d"
+        echo 'export PYTHON_BASIC_REPL=1' > "$OUT/etc/profile.d/python.sh"
+    `,
+    packages: {
+        python: {
+            description: 'The Python 3 language',
+            depends: ['libbz2', 'libexpat', 'libffi', 'liblzma', 'libsqlite3', 'libssl', 'ncurses', 'readline', 'zlib'],
+            files: /^(bin\/python[\d.]*$|etc\/|lib\/python3)/,
+        },
+    },
+};
