@@ -99,10 +99,11 @@ static _Noreturn void become(const wrist_command *command, int report) {
     seal_descriptors();
     reset_signals();
 
+    char *const no_variables[] = {NULL};
     start_failure failure = {.in_chdir = chdir(command->cwd) != 0};
 
     if (!failure.in_chdir) {
-        execve(command->file, command->argv, command->env);
+        execve(command->file, command->argv, command->env ? command->env : no_variables);
     }
 
     failure.number = errno;

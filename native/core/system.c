@@ -1,6 +1,10 @@
 #include "system.h"
 
+#include <fcntl.h>
+#include <limits.h>
 #include <pthread.h>
+#include <stdio.h>
+#include <string.h>
 #include <sys/eventfd.h>
 #include <time.h>
 #include <unistd.h>
@@ -29,6 +33,21 @@ bool wrist_write_all(int fd, const char *bytes, size_t length) {
     }
 
     return true;
+}
+
+int wrist_open_parent(const char *path, const char **name) {
+    const char *slash = strrchr(path, '/');
+    char folder[PATH_MAX];
+
+    *name = slash ? slash + 1 : path;
+
+    if (snprintf(folder, sizeof folder, "%.*s.", (int)(*name - path), path) >= (int)sizeof folder) {
+        errno = ENAMETOOLONG;
+
+        return -1;
+    }
+
+    return open(folder, O_RDONLY | O_DIRECTORY | O_CLOEXEC);
 }
 
 int64_t wrist_now_ms(void) {

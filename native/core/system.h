@@ -22,6 +22,9 @@ void wrist_close(int *fd);
 /** Sets errno on failure. */
 bool wrist_write_all(int fd, const char *bytes, size_t length);
 
+/** Opens the folder that holds `path`, and points `name` at the last component. Returns -1 and sets errno on failure. */
+int wrist_open_parent(const char *path, const char **name);
+
 int64_t wrist_now_ms(void);
 
 /** Runs a thread that nobody joins. Returns 0 or an errno value. */

@@ -50,7 +50,7 @@ typedef struct {
 typedef struct {
     const char *file;
     char *const *argv; // Ends with NULL.
-    char *const *env;  // Ends with NULL.
+    char *const *env;  // Ends with NULL, or is NULL.
     const char *cwd;
     int cols;
     int rows;

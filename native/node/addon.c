@@ -1,13 +1,14 @@
 // The N-API binding. It keeps no global state, so one process can load it many times and open many cores.
 // preview/host/core.js is its only caller, and uses no handle after closing it.
 #include "channel.h"
+#include "file_job.h"
 
-#include <errno.h>
 #include <stdlib.h>
 
 typedef struct {
     napi_threadsafe_function channel;
     wrist_ptys *ptys;
+    wrist_server *server;
 } core;
 
 static void on_output(void *context, int id, const char *bytes, size_t length) {
@@ -18,10 +19,19 @@ static void on_exit_code(void *context, int id, int code) {
     channel_send_number(((core *)context)->channel, "exit", id, code);
 }
 
+static void on_request(void *context, int id, const char *line, size_t length) {
+    channel_send_bytes(((core *)context)->channel, "request", id, line, length);
+}
+
 static void stop(core *self) {
     if (self->ptys) {
         wrist_ptys_close(self->ptys);
         self->ptys = NULL;
+    }
+
+    if (self->server) {
+        wrist_server_close(self->server);
+        self->server = NULL;
     }
 }
 
@@ -49,14 +59,14 @@ static napi_value open_core(napi_env env, napi_callback_info info) {
 
     if (!self || !(self->channel = channel_open(env, arguments_of(env, info).at[0], finalize, self))) {
         free(self);
-        wrist_fail(&error, ENOMEM, "Cannot open the core");
 
-        return throw_error(env, &error);
+        return throw_out_of_memory(env);
     }
 
     self->ptys = wrist_ptys_open((wrist_pty_listener){on_output, on_exit_code, self}, &error);
+    self->server = wrist_server_open((wrist_server_listener){on_request, self}, &error);
 
-    if (!self->ptys) {
+    if (!self->ptys || !self->server) {
         napi_release_threadsafe_function(self->channel, napi_tsfn_release);
 
         return throw_error(env, &error);
@@ -147,6 +157,38 @@ static napi_value reads_secret(napi_env env, napi_callback_info info) {
     return answer;
 }
 
+/** listen(handle, [path]) */
+static napi_value listen_on(napi_env env, napi_callback_info info) {
+    arguments given = arguments_of(env, info);
+    wrist_strings paths = {0};
+    wrist_error error;
+
+    bool listening = add_strings(env, given.at[1], &paths, &error) && wrist_server_listen(core_of(env, given.at[0])->server, paths.items[0], &error);
+
+    wrist_strings_free(&paths);
+
+    return listening ? NULL : throw_error(env, &error);
+}
+
+/** reply(handle, id, bytes) */
+static napi_value reply(napi_env env, napi_callback_info info) {
+    arguments given = arguments_of(env, info);
+    byte_span text = bytes_of(env, given.at[2]);
+
+    wrist_server_reply(core_of(env, given.at[0])->server, int_of(env, given.at[1]), text.bytes, text.length);
+
+    return NULL;
+}
+
+/** hangUp(handle, id) */
+static napi_value hang_up(napi_env env, napi_callback_info info) {
+    arguments given = arguments_of(env, info);
+
+    wrist_server_hang_up(core_of(env, given.at[0])->server, int_of(env, given.at[1]));
+
+    return NULL;
+}
+
 NAPI_MODULE_INIT() {
     const napi_property_descriptor functions[] = {
         {.utf8name = "open", .method = open_core},
@@ -157,6 +199,10 @@ NAPI_MODULE_INIT() {
         {.utf8name = "acknowledge", .method = acknowledge},
         {.utf8name = "kill", .method = kill_session},
         {.utf8name = "readsSecret", .method = reads_secret},
+        {.utf8name = "listen", .method = listen_on},
+        {.utf8name = "reply", .method = reply},
+        {.utf8name = "hangUp", .method = hang_up},
+        {.utf8name = "runFileJob", .method = run_file_job},
     };
 
     napi_define_properties(env, exports, sizeof functions / sizeof *functions, functions);

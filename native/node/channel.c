@@ -31,15 +31,15 @@ static void deliver(napi_env env, napi_value listener, void *context, void *data
     free(sent);
 }
 
-static void post(napi_threadsafe_function channel, event header, const char *bytes) {
-    event *copy = malloc(sizeof *copy + header.length);
+static void post(napi_threadsafe_function channel, const event *header, const char *bytes) {
+    event *copy = malloc(sizeof *copy + header->length);
 
     if (!copy) {
         napi_fatal_error("wristcore", NAPI_AUTO_LENGTH, "Out of memory", NAPI_AUTO_LENGTH);
     }
 
-    *copy = header;
-    memcpy(copy->bytes, bytes, header.length);
+    *copy = *header;
+    memcpy(copy->bytes, bytes, header->length);
 
     if (napi_call_threadsafe_function(channel, copy, napi_tsfn_nonblocking) != napi_ok) {
         free(copy);
@@ -55,9 +55,9 @@ napi_threadsafe_function channel_open(napi_env env, napi_value listener, napi_fi
 }
 
 void channel_send_bytes(napi_threadsafe_function channel, const char *name, int id, const char *bytes, size_t length) {
-    post(channel, (event){.name = name, .id = id, .has_bytes = true, .length = length}, bytes);
+    post(channel, &(event){.name = name, .id = id, .has_bytes = true, .length = length}, bytes);
 }
 
 void channel_send_number(napi_threadsafe_function channel, const char *name, int id, double number) {
-    post(channel, (event){.name = name, .id = id, .number = number}, "");
+    post(channel, &(event){.name = name, .id = id, .number = number}, "");
 }

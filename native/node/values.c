@@ -75,3 +75,7 @@ napi_value throw_error(napi_env env, const wrist_error *error) {
 
     return NULL;
 }
+
+napi_value throw_out_of_memory(napi_env env) {
+    return throw_error(env, &(wrist_error){"ENOMEM", "Out of memory"});
+}

@@ -31,7 +31,8 @@ napi_value new_number(napi_env env, double number);
 napi_value new_string(napi_env env, const char *text);
 napi_value new_error(napi_env env, const wrist_error *error);
 
-/** Returns NULL, for the callback to return. */
+/** These return NULL, for the callback to return. */
 napi_value throw_error(napi_env env, const wrist_error *error);
+napi_value throw_out_of_memory(napi_env env);
 
 #endif

@@ -81,6 +81,10 @@ export const createCore = (emit) => {
         return addon[name](handle, ...values);
     };
 
+    const change = async (name, paths, detail = 0) => {
+        await addon.runFileJob(name, paths.map(encode), detail, () => {});
+    };
+
     return {
         Pty: {
             spawn: promising((id, file, argv, env, cwd, cols, rows) =>
@@ -92,7 +96,22 @@ export const createCore = (emit) => {
             acknowledge: (id) => tell('acknowledge', id),
             readsSecret: promising((id) => handle !== null && ask('readsSecret', id)),
         },
-        Prefix: {},
+        Prefix: {
+            unpack: promising(async (archive, target, maxBytes) => {
+                const onProgress = (name, id, fraction) => handle && emit('unpackProgress', {target, fraction});
+
+                return [...(await addon.runFileJob('unpack', [archive, target].map(encode), Number(maxBytes), onProgress))];
+            }),
+            move: promising((from, to, paths) => change('move', [from, to, ...paths])),
+            removeFiles: promising((root, paths) => change('removeFiles', [root, ...paths])),
+            removeTree: promising((path) => change('removeTree', [path])),
+            makeDirectory: promising((path) => change('makeDirectory', [path])),
+            link: promising((target, path) => change('link', [target, path])),
+            writeFile: promising((path, text) => change('writeFile', [path], encode(text))),
+            listen: promising((path) => ask('listen', [encode(path)])),
+            reply: (id, text) => tell('reply', id, encode(text)),
+            hangUp: (id) => tell('hangUp', id),
+        },
         close: () => {
             tell('close');
             handle = null;
