@@ -2,7 +2,7 @@ import {createAsyncThunk, createSelector, createSlice} from '@reduxjs/toolkit';
 import {explain, listPackages, PackageManager} from '../lib/packages/index.js';
 import {files} from '../lib/platform/files';
 import {onNative, Prefix} from '../lib/platform/native';
-import {isOnline} from '../lib/platform/network';
+import {isOnline, onConnectionChange} from '../lib/platform/network';
 import {getRepository} from '../lib/platform/repository';
 import {showNotice} from './notices.js';
 import {endAllSessions} from './sessions.js';
@@ -79,6 +79,13 @@ export const refreshIndex = createAsyncThunk('packages/refreshIndex', async (_, 
 
     await manager.catalog.refresh();
 });
+
+/** Refreshes the index now, and whenever the connection comes or goes. Returns the function that stops it. */
+export const watchIndex = () => (dispatch) => {
+    dispatch(refreshIndex());
+
+    return onConnectionChange(() => dispatch(refreshIndex()));
+};
 
 /** Installs, updates or mends a package. */
 export const installPackage = createAnnouncedThunk('packages/installPackage', async (name) =>

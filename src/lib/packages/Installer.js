@@ -4,6 +4,9 @@ import {failure, FAILED_VERIFICATION, NO_STORAGE} from './errors.js';
 
 const STORAGE_MARGIN = 1.2;
 
+/** A host's error page can be larger than a small archive, and its status is the better message. */
+const MAX_ERROR_PAGE_BYTES = 1e6;
+
 const sum = (plan, field) => plan.reduce((total, meta) => total + meta[field], 0);
 
 const archiveName = ({name, sha256}) => `${name}_${sha256}.tar.gz`;
@@ -76,10 +79,10 @@ export class Installer {
         const name = archiveName(meta);
 
         const options = {
-            maxBytes: meta.sizeBytes,
+            maxBytes: Math.max(meta.sizeBytes, MAX_ERROR_PAGE_BYTES),
             // Some hosts label a .gz file as compressed in transit, and the client would then inflate it.
             headers: {'Accept-Encoding': 'identity'},
-            onProgress: (bytes) => advance(bytes / meta.sizeBytes),
+            onProgress: (bytes) => advance(Math.min(1, bytes / meta.sizeBytes)),
             isCancelled,
         };
 

@@ -3,7 +3,7 @@ import {isCurrent} from './dependencies.js';
 
 export const STATE_LABELS = {available: 'Not installed', installed: 'Installed', outdated: 'Update available', broken: 'Broken'};
 
-export const PHASE_LABELS = {queued: 'Queued', downloading: 'Downloading', verifying: 'Verifying', extracting: 'Extracting', done: 'Done', failed: 'Failed'};
+const PHASE_LABELS = {queued: 'Queued', downloading: 'Downloading', verifying: 'Verifying', extracting: 'Extracting', done: 'Done', failed: 'Failed'};
 
 export const isActive = (job) => Boolean(job) && job.phase !== 'done' && job.phase !== 'failed';
 
@@ -38,3 +38,6 @@ export const searchPackages = (entries, query) => {
 
     return [...found.filter(({name}) => holdsAll(name)), ...found.filter(({name}) => !holdsAll(name))];
 };
+
+/** The word for installing an entry, or null if it is current or has left the repository. */
+export const installLabelOf = ({meta, state}) => (meta && {available: 'Install', outdated: 'Update', broken: 'Reinstall'}[state]) ?? null;

@@ -1,3 +1,5 @@
-import {controls} from './native.web.js';
+import {controls, onNative} from './native.web.js';
 
 export const isOnline = async () => !controls.offline;
+
+export const onConnectionChange = (listener) => onNative('offline', listener);

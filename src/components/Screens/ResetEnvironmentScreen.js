@@ -1,0 +1,28 @@
+import React, {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {resetEnvironment} from '../../reducers/packages.js';
+import {Confirmation} from '../Confirmation/Confirmation.js';
+import {SwitchRow} from '../SwitchRow/SwitchRow.js';
+
+export const ResetEnvironmentScreen = ({navigation}) => {
+    const dispatch = useDispatch();
+    const [eraseHome, setEraseHome] = useState(false);
+
+    const reset = () => {
+        dispatch(resetEnvironment({eraseHome}));
+        // The sessions list shows the unpacking, as it does on first launch.
+        navigation.popToTop();
+    };
+
+    return (
+        <Confirmation
+            title="Reset"
+            text={`Ends all sessions and removes all packages. Your home folder is ${eraseHome ? 'erased for good' : 'kept'}.`}
+            confirmLabel={eraseHome ? 'Reset and erase' : 'Reset environment'}
+            onConfirm={reset}
+            onCancel={navigation.goBack}
+        >
+            <SwitchRow label="Erase home folder" value={eraseHome} onChange={setEraseHome} />
+        </Confirmation>
+    );
+};
