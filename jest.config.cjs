@@ -6,6 +6,8 @@ const common = {modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/androi
 const onNode = {
     ...common,
     testEnvironment: 'node',
+    // Its exports have no `require` condition.
+    moduleNameMapper: {'^canonicalize$': '<rootDir>/node_modules/canonicalize/lib/canonicalize.js'},
     transform: {'\\.js$': ['babel-jest', {configFile: false, presets: [['@babel/preset-env', {targets: {node: 'current'}}]]}]},
     transformIgnorePatterns: ['/node_modules/(?!@noble/|canonicalize/|get-east-asian-width/)'],
 };
