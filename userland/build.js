@@ -35,7 +35,7 @@ const finishAll = async (promises) => {
 
 /**
  * Builds the base, and `packages` with their dependencies, for each of `archs`. Both default to all.
- * Resolves to {bases: [{arch, sizeBytes}], packages: [PackageMeta]}, where a base's size includes its loader.
+ * Resolves to {bases: [{arch, sizeBytes, installedSizeBytes}], packages: [PackageMeta]}, where a base's size includes its loader.
  */
 export const buildUserland = async ({archs = ARCHS, packages = CHOICES, keyFile, report = console.error} = {}) => {
     checkRequest({archs, packages, keyFile});
@@ -53,7 +53,7 @@ export const buildUserland = async ({archs = ARCHS, packages = CHOICES, keyFile,
     await publishSources([...bases, ...built].flatMap(({stages}) => stages));
 
     return {
-        bases: bases.map(({arch, sizeBytes, loader}) => ({arch, sizeBytes: sizeBytes + statSync(loader).size})),
+        bases: bases.map(({arch, sizeBytes, installedSizeBytes, loader}) => ({arch, installedSizeBytes, sizeBytes: sizeBytes + statSync(loader).size})),
         packages: names.length > 0 ? publishPackages(built, keyFile) : [],
     };
 };

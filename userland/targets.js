@@ -43,6 +43,7 @@ export const targetFor = (arch) => {
         triplet: gnu.replace('gnu', 'musl'),
         compiler: `${gnu}-gcc`,
         kernelHeaders: [`${headers}/linux`, `${headers}/asm-generic`, asm],
+        glibc: {[native ? 'libc6-dev' : `libc6-dev-${debian}-cross`]: `${headers}/stdio.h`},
         tools: native ? {gcc: `${gnu}-gcc`, 'linux-libc-dev': asm} : {[`gcc-${gnu.replace('_', '-')}`]: `${gnu}-gcc`, [`linux-libc-dev-${debian}-cross`]: asm},
     };
 };

@@ -5,12 +5,7 @@ import path from 'node:path';
 import {PREFIX, USERLAND, USERLAND_CACHE} from '../targets.js';
 import {cached, cachePath, contentOf, fingerprint, listFiles, sha256} from './cache.js';
 import {describeElf, findElfProblems, isElf} from './elf.js';
-import {runScript} from './shell.js';
-
-const ARCHIVE = `
-    tar --create --directory=tree --null --files-from=list --format=gnu --owner=0 --group=0 --numeric-owner --mtime="@$SOURCE_DATE_EPOCH" |
-        gzip -9 --no-name > output/archive.tar.gz
-`;
+import {archiveScript, runScript} from './shell.js';
 
 /** Copies the files of `folder` that match into the tree. Android has no hard links, so second names become symbolic ones. */
 const gather = ({folder, pattern = /^/, into = ''}, tree) => {
@@ -53,7 +48,7 @@ const findFileProblems = (tree, name) => {
     return [USERLAND_CACHE, USERLAND].some((folder) => readFileSync(file).includes(folder)) ? [`${name} holds a path of the build machine`] : [];
 };
 
-const PACKER = ['pack.js', 'elf.js'].map((file) => contentOf(path.join(USERLAND, 'builder', file)));
+const PACKER = ['elf.js', 'pack.js', 'shell.js'].map((file) => contentOf(path.join(USERLAND, 'builder', file)));
 
 /**
  * Returns {archive, files, sha256, sizeBytes, installedSizeBytes}, or throws if the package could not run with `dependencies`, which are
@@ -89,7 +84,7 @@ export const pack = async ({name, target, parts, identity, dependencies}) => {
         }
 
         writeFileSync(path.join(scratch, 'list'), files.join('\0'));
-        await runScript(ARCHIVE, {cwd: scratch});
+        await runScript(archiveScript('--directory=tree --null --files-from="$PWD/list"'), {cwd: scratch});
 
         const archive = readFileSync(path.join(output, 'archive.tar.gz'));
         const installedSizeBytes = files.reduce((sum, file) => sum + lstatSync(inTree(file)).size, 0);

@@ -6,7 +6,7 @@ import {PACKAGES} from '../recipes/index.js';
 import {currentIndex, writeIndex} from '../repository/index.js';
 import {baseFolder, REPOSITORY, USERLAND} from '../targets.js';
 import {cached, cachePath, contentOf, fingerprint} from './cache.js';
-import {runScript} from './shell.js';
+import {archiveScript, runScript} from './shell.js';
 
 /** Replaces a file by rename, since a running preview has the old one mapped. */
 const place = (from, to) => {
@@ -26,12 +26,11 @@ export const publishBase = ({arch, loader, archive}) => {
 
 /** The GPL counts the scripts that control a build as part of its source. */
 const publishRecipes = async () => {
-    const script = `tar -cC "$ROOT" --sort=name --owner=0 --group=0 --numeric-owner --mode=go=rX --mtime="@$SOURCE_DATE_EPOCH" userland scripts/paths.cjs scripts/system.js |
-        gzip -9 --no-name > output/recipes.tar.gz`;
+    const script = archiveScript('--directory="$ROOT" --sort=name --mode=go=rX userland scripts/{paths.cjs,system.js}');
     const key = fingerprint(script, [USERLAND, path.join(ROOT, 'scripts')].map(contentOf));
     const folder = await cached(cachePath('archives', `recipes-${key}`), (output, scratch) => runScript(script, {cwd: scratch, env: {ROOT}}));
 
-    place(path.join(folder, 'recipes.tar.gz'), path.join(REPOSITORY, 'source/recipes.tar.gz'));
+    place(path.join(folder, 'archive.tar.gz'), path.join(REPOSITORY, 'source/recipes.tar.gz'));
 };
 
 export const publishSources = async (stages) => {

@@ -9,7 +9,12 @@ export const EPOCH = 1735689600;
 
 export const SYSTEM_PATH = '/usr/bin:/bin:/usr/sbin:/sbin';
 
-const LOG_LINES_SHOWN = 30;
+const LOG_SHOWN = {lines: 25, columns: 200};
+
+/** A script that writes output/archive.tar.gz, with nothing in it of this machine, its user or the time. */
+export const archiveScript = (selection) => `
+    tar --create --format=gnu --owner=0 --group=0 --numeric-owner --mtime="@$SOURCE_DATE_EPOCH" ${selection} | gzip -9 --no-name > output/archive.tar.gz
+`;
 
 /** Runs a bash script with its output in `cwd`/log. Values reach it through `env`, never through its text. Returns its CPU seconds. */
 export const runScript = async (script, {cwd, env}) => {
@@ -28,7 +33,9 @@ export const runScript = async (script, {cwd, env}) => {
     const lines = readFileSync(log, 'utf8').trimEnd().split('\n');
 
     if (code !== 0) {
-        throw new Error(`A build step failed. The end of ${log}:\n\n${lines.slice(-LOG_LINES_SHOWN).join('\n')}\n`);
+        const ending = lines.slice(-LOG_SHOWN.lines).map((line) => line.slice(0, LOG_SHOWN.columns));
+
+        throw new Error(`A build step failed. The end of ${log}:\n\n${ending.join('\n')}\n`);
     }
 
     return [...lines.at(-1).matchAll(/(\d+)m([\d.]+)s/g)].reduce((sum, [, minutes, seconds]) => sum + minutes * 60 + Number(seconds), 0);

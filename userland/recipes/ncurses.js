@@ -5,9 +5,7 @@ export const ncurses = {
     build: `
         configure --with-shared --enable-widec --enable-overwrite --with-build-cc=gcc --with-default-terminfo-dir="$PREFIX/share/terminfo" \\
             --without-{ada,cxx,cxx-binding,debug,gpm,manpages,normal,progs,tests} --disable-{db-install,stripping}
-        make -C include install
-        make -C ncurses install
-        make -C panel install
+        for part in include ncurses panel; do make -C $part libs; make -C $part install; done
 
         mkdir -p "$OUT/share/terminfo"
         tic -x -o "$OUT/share/terminfo" -e dumb,screen-256color,vt100,xterm,xterm-256color misc/terminfo.src

@@ -1,10 +1,9 @@
-const SOURCE = {
-    source: 'python3.13',
-    licences: ['LICENSE'],
-    // These fit Python to Debian's own layout and packages. The fixes, security and other, all stay.
-    skipPatches:
-        /^(deb-locations|destshared|disable-sem|distutils|ensurepip|gdbm|langpack|link-opt|makefile-boot|min-|multiarch|profiled|setup-mod|stable-abi|sysconfig|test-freeze|tkinter|Add-Debian)/,
-};
+// These patches fit Python to Debian's own layout and packages. The fixes, security and other, all stay.
+const DEBIAN_ONLY = `
+    Add-Debian deb-locations destshared disable-sem distutils ensurepip gdbm langpack link-opt makefile-bootstrap min- multiarch profiled
+    setup-modules stable-abi sysconfig test-freeze tkinter`;
+
+const SOURCE = {source: 'python3.13', licences: ['LICENSE'], skipPatches: new RegExp(`^(${DEBIAN_ONLY.trim().replace(/\s+/g, '|')})`)};
 
 /** A cross build needs the same Python running on the build machine. This one is never shipped, so it is built for speed of building. */
 export const buildPython = {

@@ -1,0 +1,49 @@
+import http from 'node:http';
+import {once} from 'node:events';
+import {currentIndex} from '../../userland/repository/index.js';
+import {withDependencies} from '../../userland/recipes/index.js';
+import {BASE_CHECKS} from '../../userland/sandbox/checks/base.js';
+import {shellChecks} from '../../userland/sandbox/checks/shell.js';
+import {REPOSITORY} from '../../userland/targets.js';
+import {openDesktopWatch} from './support/desktop.js';
+
+let desktop;
+
+beforeAll(async () => {
+    const names = withDependencies(['curl']);
+
+    desktop = await openDesktopWatch(currentIndex(REPOSITORY).packages.filter(({name, arch}) => arch === 'x86_64' && names.includes(name)));
+});
+
+afterEach(() => desktop.watch.killAll());
+
+afterAll(() => desktop.close());
+
+// Each check asserts with node:assert, since the sandbox runs it outside Jest.
+test.each(Object.entries({...BASE_CHECKS, ...shellChecks('sh')}))('%s', (name, check) => check(desktop.watch));
+
+describe('name resolution', () => {
+    const server = http.createServer((request, response) => response.end(request.headers.host));
+
+    beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
+
+    afterAll(() => server.close());
+
+    const ask = (host) => `printf 'GET / HTTP/1.0\\r\\nHost: asked\\r\\n\\r\\n' | nc ${host} ${server.address().port} | tail -n 1`;
+
+    test("a name that the prefix does not list goes to the app, which asks the system's resolver", async () => {
+        const output = await desktop.watch.run(`mv /etc/hosts .; ${ask('localhost')}; mv hosts /etc`);
+
+        expect(output).toBe('asked');
+    });
+
+    test("the prefix's hosts file comes first", async () => {
+        expect(await desktop.watch.run(`echo '127.0.0.1 mine.test' >> /etc/hosts; ${ask('mine.test')}`)).toBe('asked');
+    });
+
+    test('curl runs with only its declared dependencies', async () => {
+        const {port} = server.address();
+
+        expect(await desktop.watch.run(`curl -sS http://localhost:${port}/; curl -V | grep -o ' https '`)).toBe(`localhost:${port} https`);
+    });
+});
