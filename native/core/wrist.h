@@ -108,6 +108,18 @@ bool wrist_link(const char *target, const char *path, wrist_error *error);
 /** Replaces `path` atomically and durably. */
 bool wrist_write_file(const char *path, const char *bytes, size_t length, wrist_error *error);
 
+/** One of the calls above as data, so that a binding needs one function for them all. */
+typedef struct {
+    char name[16];       // As JavaScript spells it: "unpack", "removeTree" and so on.
+    wrist_strings paths; // The call's paths in order, then those of its list.
+    double max_bytes;
+    wrist_progress progress;
+    const char *contents;
+    size_t contents_length;
+} wrist_file_call;
+
+bool wrist_run_file_call(const wrist_file_call *call, wrist_strings *written, wrist_error *error);
+
 // The prefix's socket
 
 typedef struct wrist_server wrist_server;

@@ -1,15 +1,10 @@
 #include "file_job.h"
 #include "channel.h"
 
-#include <errno.h>
 #include <stdlib.h>
-#include <string.h>
 
 typedef struct {
-    char name[16];
-    wrist_strings paths;
-    double max_bytes;
-    byte_span contents;
+    wrist_file_call call;
     napi_ref contents_owner;
 
     bool succeeded;
@@ -25,35 +20,11 @@ static void on_progress(void *channel, double fraction) {
     channel_send_number(channel, "progress", 0, fraction);
 }
 
-static bool run(file_job *job) {
-    char **paths = job->paths.items;
-    size_t count = job->paths.count;
-    wrist_error *error = &job->error;
-
-    if (strcmp(job->name, "unpack") == 0) {
-        return wrist_unpack(paths[0], paths[1], job->max_bytes, (wrist_progress){on_progress, job->progress}, &job->written, error);
-    } else if (strcmp(job->name, "move") == 0) {
-        return wrist_move(paths[0], paths[1], paths + 2, count - 2, error);
-    } else if (strcmp(job->name, "removeFiles") == 0) {
-        return wrist_remove_files(paths[0], paths + 1, count - 1, error);
-    } else if (strcmp(job->name, "removeTree") == 0) {
-        return wrist_remove_tree(paths[0], error);
-    } else if (strcmp(job->name, "makeDirectory") == 0) {
-        return wrist_make_directory(paths[0], error);
-    } else if (strcmp(job->name, "link") == 0) {
-        return wrist_link(paths[0], paths[1], error);
-    } else if (strcmp(job->name, "writeFile") == 0) {
-        return wrist_write_file(paths[0], job->contents.bytes, job->contents.length, error);
-    }
-
-    return wrist_fail(error, ENOSYS, "Cannot run %s", job->name);
-}
-
 static void execute(napi_env env, void *data) {
     file_job *job = data;
 
     (void)env;
-    job->succeeded = run(job);
+    job->succeeded = wrist_run_file_call(&job->call, &job->written, &job->error);
 }
 
 static napi_value new_array(napi_env env, const wrist_strings *list) {
@@ -83,7 +54,7 @@ static void settle(napi_env env, void *data, void *hint) {
         napi_delete_reference(env, job->contents_owner);
     }
 
-    wrist_strings_free(&job->paths);
+    wrist_strings_free(&job->call.paths);
     wrist_strings_free(&job->written);
     free(job);
 }
@@ -108,15 +79,19 @@ napi_value run_file_job(napi_env env, napi_callback_info info) {
         return throw_out_of_memory(env);
     }
 
+    job->call.progress = (wrist_progress){on_progress, job->progress};
     napi_create_promise(env, &job->promise, &promise);
-    napi_get_value_string_utf8(env, given.at[0], job->name, sizeof job->name, NULL);
+    napi_get_value_string_utf8(env, given.at[0], job->call.name, sizeof job->call.name, NULL);
 
-    if (napi_get_value_double(env, given.at[2], &job->max_bytes) != napi_ok) {
-        job->contents = bytes_of(env, given.at[2]);
+    if (napi_get_value_double(env, given.at[2], &job->call.max_bytes) != napi_ok) {
+        byte_span contents = bytes_of(env, given.at[2]);
+
+        job->call.contents = contents.bytes;
+        job->call.contents_length = contents.length;
         napi_create_reference(env, given.at[2], 1, &job->contents_owner);
     }
 
-    if (add_strings(env, given.at[1], &job->paths, &job->error)) {
+    if (add_strings(env, given.at[1], &job->call.paths, &job->error)) {
         napi_create_async_work(env, NULL, given.at[0], execute, complete, job, &job->work);
         napi_queue_async_work(env, job->work);
     } else {
