@@ -65,7 +65,7 @@ export default [
     },
     {files: ['*.cjs', '*.config.js', '{__tests__,__mocks__,bench,native,preview,scripts,userland}/**'], languageOptions: {globals: globals.node}},
     {files: ['**/*.web.js', 'preview/{page,watch}/**', '__tests__/e2e/**', 'bench/**'], languageOptions: {globals: globals.browser}},
-    {files: ['App.js', 'src/**'], rules: {'no-console': 'error'}},
+    {files: ['App.js', 'src/**'], languageOptions: {globals: {performance: 'readonly', TextEncoder: 'readonly'}}, rules: {'no-console': 'error'}},
     layer(['src/components/**'], ['**/App.js']),
     layer(['src/hooks/**'], ['**/App.js', '**/components/**']),
     layer(['src/reducers/**'], [...ABOVE_REDUCERS, 'react-native', 'react-native-*']),

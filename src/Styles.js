@@ -1,11 +1,7 @@
-import {Dimensions, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ScaledSheet} from 'react-native-size-matters/extend';
 import {COLOR_SCHEMES} from './lib/colorSchemes.js';
-
-const window = Dimensions.get('window');
-
-/** The diameter of the face, in dp. */
-export const FACE = Math.min(window.width, window.height);
+import {FACE} from './lib/platform/display.js';
 
 /** The least size of anything that can be tapped. */
 export const TARGET = 48;
@@ -81,7 +77,7 @@ const buildSheet = (colors) => {
         rimThumb: {position: 'absolute', right: 1.5, top: FACE / 2 - 9, width: 4.5, height: 18, borderRadius: 3, backgroundColor: colors.text},
         toast: {...outlined, maxWidth: '146@s', paddingHorizontal: '10@s', paddingVertical: '8@s', borderColor: colors.accent, borderWidth: 1.5},
 
-        terminalTitle: {position: 'absolute', top: '11@s', alignSelf: 'center', maxWidth: '84@s'},
+        terminalTitle: {fontFamily: text.fontFamily, color: colors.muted, position: 'absolute', top: '11@s', alignSelf: 'center', maxWidth: '84@s'},
         keysHandle: {
             position: 'absolute',
             bottom: 0,
@@ -117,6 +113,7 @@ const buildSheet = (colors) => {
             borderTopWidth: StyleSheet.hairlineWidth,
         },
         bannerText: {...text, fontSize: '12@ms', fontWeight: 'bold', textAlign: 'center'},
+        lastWords: {alignSelf: 'center', marginTop: '38@s'},
         bannerButtons: {width: '140@s'},
     });
 };

@@ -2,7 +2,7 @@ import React, {createContext, useContext} from 'react';
 import {View} from 'react-native';
 import Animated, {interpolate, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {useTheme} from '../../hooks/useTheme.js';
-import {FACE} from '../../Styles.js';
+import {FACE} from '../../lib/platform/display.js';
 import {fitToCircle} from './fitToCircle.js';
 
 const RADIUS = FACE / 2;

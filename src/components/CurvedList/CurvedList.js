@@ -4,7 +4,7 @@ import Animated, {useAnimatedScrollHandler, useSharedValue, withDelay, withSeque
 import {useTheme} from '../../hooks/useTheme.js';
 import {useWhileFocused} from '../../hooks/useWhileFocused.js';
 import {onRotary} from '../../lib/platform/inputs.js';
-import {FACE} from '../../Styles.js';
+import {FACE} from '../../lib/platform/display.js';
 import {RimIndicator} from '../RimIndicator/RimIndicator.js';
 import {CurvedCell, ScrollOffset} from './CurvedCell.js';
 
@@ -49,6 +49,7 @@ export const CurvedList = ({children, ref}) => {
             <ScrollOffset value={offset}>
                 <ScrollingRows
                     ref={list}
+                    testID="rows"
                     data={rows}
                     renderItem={renderRow}
                     CellRendererComponent={CurvedCell}

@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTheme} from '../../hooks/useTheme.js';
 import {dismissNotice} from '../../reducers/notices.js';
-import {FACE} from '../../Styles.js';
+import {FACE} from '../../lib/platform/display.js';
 
 const readingTime = (text) => 1800 + text.length * 50;
 

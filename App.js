@@ -1,0 +1,24 @@
+import React from 'react';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Provider} from 'react-redux';
+import {Navigator} from './src/components/Navigator/Navigator.js';
+import {NoticeToast} from './src/components/NoticeToast/NoticeToast.js';
+import {Startup} from './src/components/Startup/Startup.js';
+import {SwipeBack} from './src/components/SwipeBack/SwipeBack.js';
+import {startStore} from './src/reducers/store.js';
+
+const store = startStore();
+
+export const App = () => (
+    <Provider store={store}>
+        <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+            <SwipeBack>
+                <Startup>
+                    <Navigator />
+                </Startup>
+            </SwipeBack>
+            <NoticeToast />
+        </GestureHandlerRootView>
+    </Provider>
+);

@@ -1,0 +1,63 @@
+import React, {useEffect, useState} from 'react';
+import {DarkTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useDispatch} from 'react-redux';
+import {useTheme} from '../../hooks/useTheme.js';
+import {goBack, onBack} from '../../lib/platform/back.js';
+import {onBackButton} from '../../lib/platform/backButton';
+import {onLaunch} from '../../lib/platform/inputs.js';
+import {sessionForLaunch} from '../../reducers/sessions.js';
+
+const Stack = createNativeStackNavigator();
+
+/** Each screen, with the libraries that only it needs, loads when it is first opened. */
+const SCREENS = {
+    Sessions: () => require('../Screens/SessionsScreen.js').SessionsScreen,
+    SessionActions: () => require('../Screens/SessionActionsScreen.js').SessionActionsScreen,
+    Rename: () => require('../Screens/RenameScreen.js').RenameScreen,
+    Terminal: () => require('../Screens/TerminalScreen.js').TerminalScreen,
+    Voice: () => require('../Screens/VoiceScreen.js').VoiceScreen,
+    Snippets: () => require('../Screens/SnippetsScreen.js').SnippetsScreen,
+    SnippetEditor: () => require('../Screens/SnippetEditorScreen.js').SnippetEditorScreen,
+    Packages: () => require('../Screens/PackagesScreen.js').PackagesScreen,
+    PackageDetail: () => require('../Screens/PackageDetailScreen.js').PackageDetailScreen,
+    Settings: () => require('../Screens/SettingsScreen.js').SettingsScreen,
+    ResetEnvironment: () => require('../Screens/ResetEnvironmentScreen.js').ResetEnvironmentScreen,
+};
+
+export const Navigator = () => {
+    const {colors} = useTheme();
+    const dispatch = useDispatch();
+    const navigation = useNavigationContainerRef();
+    const [ready, setReady] = useState(false);
+
+    useEffect(() => onBackButton(goBack), []);
+
+    useEffect(() => onBack(() => navigation.canGoBack() && navigation.goBack()), [navigation]);
+
+    useEffect(() => {
+        const show = (launch) => {
+            const id = dispatch(sessionForLaunch(launch));
+            const [home] = navigation.getRootState().routes;
+
+            navigation.reset({routes: id === null ? [home] : [home, {name: 'Terminal', params: {id}}]});
+        };
+
+        return ready ? onLaunch(show) : undefined;
+    }, [ready, navigation, dispatch]);
+
+    return (
+        <NavigationContainer
+            ref={navigation}
+            theme={{...DarkTheme, colors: {...DarkTheme.colors, background: colors.face}}}
+            documentTitle={{enabled: false}}
+            onReady={() => setReady(true)}
+        >
+            <Stack.Navigator screenOptions={{headerShown: false, animation: 'fade'}}>
+                {Object.entries(SCREENS).map(([name, load]) => (
+                    <Stack.Screen key={name} name={name} getComponent={load} />
+                ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+};

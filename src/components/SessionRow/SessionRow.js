@@ -1,0 +1,48 @@
+import React, {memo} from 'react';
+import {Text, View} from 'react-native';
+import {GestureDetector, useLongPressGesture} from 'react-native-gesture-handler';
+import {useNavigation} from '@react-navigation/native';
+import {useIsSeen} from '../../hooks/useIsSeen.js';
+import {useNow} from '../../hooks/useNow.js';
+import {useTheme} from '../../hooks/useTheme.js';
+import {describeElapsed, isLive} from '../../lib/sessions/records.js';
+import {CardRow} from '../CardRow/CardRow.js';
+
+const MORE = [{name: 'longpress', label: 'Rename, kill or delete'}];
+
+export const SessionRow = memo(({session}) => {
+    const {colors, styles} = useTheme();
+    const navigation = useNavigation();
+    const live = isLive(session);
+    const now = useNow(useIsSeen() && live);
+    const state = live ? 'running' : 'exited';
+    const elapsed = describeElapsed(session, now);
+    const showActions = () => navigation.navigate('SessionActions', {id: session.id});
+    const longPress = useLongPressGesture({runOnJS: true, minDuration: 450, onActivate: showActions});
+
+    return (
+        <GestureDetector gesture={longPress} touchAction="pan-y">
+            <View collapsable={false}>
+                <CardRow
+                    label={[session.title, state, elapsed, session.lastLine].filter(Boolean).join(', ')}
+                    accessibilityActions={MORE}
+                    onAccessibilityAction={showActions}
+                    onPress={() => navigation.navigate('Terminal', {id: session.id})}
+                >
+                    <Text style={styles.strong} numberOfLines={1}>
+                        {session.title}
+                    </Text>
+                    <View style={styles.inline}>
+                        <Text style={[styles.caption, styles.grow, live && {color: colors.good}]}>{state}</Text>
+                        <Text style={styles.caption}>{elapsed}</Text>
+                    </View>
+                    {session.lastLine !== '' && (
+                        <Text style={styles.code} numberOfLines={1}>
+                            {session.lastLine}
+                        </Text>
+                    )}
+                </CardRow>
+            </View>
+        </GestureDetector>
+    );
+});

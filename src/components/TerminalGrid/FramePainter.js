@@ -1,0 +1,162 @@
+import {ClipOp, Skia} from '@shopify/react-native-skia';
+import {runColors, screenColor} from './runColors.js';
+import {RunPainter} from './RunPainter.js';
+
+/**
+ * Turns an emulator's view into Skia pictures. Each row is recorded once and kept under its stamp,
+ * so a frame rebuilds only the rows that changed, however far the rest have scrolled.
+ */
+export class FramePainter {
+    rows = new Map();
+    colorKey = null;
+    frameKey = null;
+
+    /** `onStale` asks for a new frame when something other than the emulator has changed. */
+    constructor(emulator, {typefaces, grid, density, onStale}) {
+        const onNewFont = () => {
+            this.forget();
+            onStale();
+        };
+
+        this.emulator = emulator;
+        this.grid = grid;
+        this.runs = new RunPainter({typefaces, grid, density, onNewFont});
+        this.recorder = Skia.PictureRecorder();
+        this.bounds = {x: 0, y: 0, width: Math.ceil(grid.cols * grid.cellWidth), height: Math.ceil(grid.rows * grid.cellHeight)};
+    }
+
+    /**
+     * The next picture, for the caller to dispose of, or null if it would equal the last.
+     * With a `slot`, `{top, height, scale}` in dp, only the rows that fit it are drawn, there, ending with the cursor's.
+     */
+    paint({slot = null, showCursor = true} = {}) {
+        const {emulator} = this;
+        const colorKey = `${emulator.paletteStamp} ${emulator.modes.reverseVideo}`;
+
+        if (colorKey !== this.colorKey) {
+            this.forget();
+            this.colorKey = colorKey;
+        }
+
+        const {first, count} = this.rowsFor(slot);
+        const stamps = Array.from({length: count}, (_, index) => emulator.rowStamp(first + index));
+        const cursor = showCursor && emulator.cursor.visible ? {...emulator.cursor, y: emulator.cursor.y + emulator.viewOffset - first} : null;
+        const frameKey = JSON.stringify([stamps, cursor, slot]);
+
+        if (frameKey === this.frameKey) {
+            return null;
+        }
+
+        this.frameKey = frameKey;
+        this.keepOnly(stamps, first);
+
+        return this.record((canvas) => this.compose(canvas, stamps, cursor, slot));
+    }
+
+    rowsFor(slot) {
+        const {rows, cursor} = this.emulator;
+        const count = slot ? Math.min(rows, Math.max(1, Math.floor(slot.height / (this.grid.cellHeight * slot.scale)))) : rows;
+
+        return {first: Math.max(0, cursor.y + 1 - count), count};
+    }
+
+    keepOnly(stamps, first) {
+        const kept = new Map();
+
+        stamps.forEach((stamp, index) => kept.set(stamp, kept.get(stamp) ?? this.rows.get(stamp) ?? this.recordRow(first + index)));
+        this.rows.forEach(({picture}, stamp) => kept.has(stamp) || picture?.dispose());
+        this.rows = kept;
+    }
+
+    record(draw) {
+        draw(this.recorder.beginRecording(this.bounds));
+
+        return this.recorder.finishRecordingAsPicture();
+    }
+
+    recordRow(y) {
+        const {emulator} = this;
+        const runs = emulator.rowRuns(y);
+
+        const draw = (canvas) => {
+            const screen = screenColor(emulator);
+            const colors = runs.map((run) => runColors(emulator, run));
+
+            // All backgrounds first, so that none covers the overhang of an italic letter.
+            runs.forEach(({x, width}, index) => colors[index].ground !== screen && this.runs.fill(canvas, this.runs.area(x, x + width), colors[index].ground));
+            runs.forEach((run, index) => {
+                colors[index].underline = run.underlineColor === null ? null : emulator.resolveColor(run.underlineColor, 'foreground');
+                this.runs.drawText(canvas, run, colors[index]);
+            });
+        };
+
+        return {runs, picture: runs.length === 0 ? null : this.record(draw)};
+    }
+
+    compose(canvas, stamps, cursor, slot) {
+        const {cellHeight} = this.grid;
+        const height = stamps.length * cellHeight;
+        let at = 0;
+
+        if (slot) {
+            canvas.translate((this.bounds.width * (1 - slot.scale)) / 2, this.runs.snap(slot.top + slot.height - height * slot.scale));
+            canvas.scale(slot.scale, slot.scale);
+        }
+
+        this.runs.fill(canvas, {...this.bounds, height}, screenColor(this.emulator));
+
+        stamps.forEach((stamp, y) => {
+            const {runs, picture} = this.rows.get(stamp);
+
+            if (picture !== null || cursor?.y === y) {
+                const top = this.runs.snap(y * cellHeight);
+
+                canvas.translate(0, top - at);
+                at = top;
+            }
+
+            if (picture !== null) {
+                canvas.drawPicture(picture);
+            }
+
+            if (cursor?.y === y) {
+                this.drawCursor(canvas, cursor, runs);
+            }
+        });
+    }
+
+    drawCursor(canvas, {x, shape}, runs) {
+        const color = this.emulator.resolveColor(null, 'cursor');
+        const under = runs.find((run) => x >= run.x && x < run.x + run.width);
+        const cell = under?.cluster ? this.runs.area(under.x, under.x + under.width) : this.runs.area(x, x + 1);
+        const thickness = this.runs.lineWidth * 2;
+
+        if (shape === 'bar') {
+            this.runs.fill(canvas, {...cell, width: thickness}, color);
+        } else if (shape === 'underline') {
+            this.runs.fill(canvas, {...cell, y: cell.height - thickness, height: thickness}, color);
+        } else {
+            this.runs.fill(canvas, cell, color);
+
+            if (under) {
+                const ink = screenColor(this.emulator);
+
+                canvas.save();
+                canvas.clipRect(cell, ClipOp.Intersect, false);
+                this.runs.drawText(canvas, under, {ink, fill: ink});
+                canvas.restore();
+            }
+        }
+    }
+
+    forget() {
+        this.keepOnly([], 0);
+        this.frameKey = null;
+    }
+
+    dispose() {
+        this.forget();
+        this.runs.dispose();
+        this.recorder.dispose();
+    }
+}

@@ -1,0 +1,44 @@
+import {toAsciiPunctuation} from '../text.js';
+
+const BACKSPACE = 'Backspace';
+
+const NAMED = {'\n': 'Enter', '\t': 'Tab'};
+
+/**
+ * Keeps a shell's line equal to a text field, by working out the keys that turn the field's old text into its new text.
+ * That sends each character once, whether the keyboard commits characters, revises a word or hands over a whole line.
+ */
+export class FieldMirror {
+    characters = [];
+
+    // Android reports a Backspace before or after the change that it causes. This is 1 while a deletion awaits its report,
+    // and -1 while a report awaits its deletion, so that the report of the last character is not taken for a second press.
+    unpaired = 0;
+
+    /** The keys for the field's new text. */
+    change(text) {
+        const next = Array.from(toAsciiPunctuation(text).replace(/\r\n?/g, '\n'));
+        const previous = this.characters;
+        let kept = 0;
+
+        while (kept < previous.length && previous[kept] === next[kept]) {
+            kept++;
+        }
+
+        this.unpaired = next.length < previous.length ? Math.min(1, this.unpaired + 1) : 0;
+        this.characters = next;
+
+        return [...Array(previous.length - kept).fill(BACKSPACE), ...next.slice(kept).map((character) => NAMED[character] ?? character)];
+    }
+
+    /** The keys for a reported Backspace: one if the field had nothing to delete, and otherwise none. */
+    backspace() {
+        if (this.unpaired <= 0 && this.characters.length === 0) {
+            return [BACKSPACE];
+        }
+
+        this.unpaired = Math.max(-1, this.unpaired - 1);
+
+        return [];
+    }
+}

@@ -1,0 +1,58 @@
+// What follows from a change of state, with or without a screen to show it.
+import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
+import {KeepAwake} from '../lib/KeepAwake.js';
+import {Glance} from '../lib/platform/native';
+import {runErrand} from '../lib/platform/presence.js';
+import {requestNotifications} from '../lib/platform/service';
+import {shells} from '../lib/sessions/shells.js';
+import {showNotice} from './notices.js';
+import {selectAwakeReason, selectGlance, selectHoldsSessions, selectTerminalOptions} from './selectors.js';
+import {sessionEvents, storedSessions} from './sessionList.js';
+import {summarizeSession} from './sessions.js';
+import {saveOrTell} from './stored.js';
+
+const {starting, ended, renamed, deleted} = sessionEvents;
+
+export const createEffects = () => {
+    const {middleware, startListening} = createListenerMiddleware();
+    const keepAwake = new KeepAwake();
+
+    const onChange = (selector, effect) =>
+        startListening({
+            predicate: (action, state, before) => selector(state) !== selector(before),
+            effect: (action, api) => effect(selector(api.getState()), api),
+        });
+
+    const saveSessions = ({dispatch, getState}) => dispatch(saveOrTell(storedSessions, getState().sessions.items));
+
+    startListening({matcher: isAnyOf(starting, ended, renamed, deleted), effect: (action, api) => saveSessions(api)});
+
+    onChange(selectTerminalOptions, (options) => shells.forEach((shell) => shell.configure(options)));
+
+    onChange(selectAwakeReason, (reason, {dispatch}) =>
+        keepAwake.set(reason).catch((error) => dispatch(showNotice(`Sessions may stop with the screen: ${error.message}`))),
+    );
+
+    onChange(selectHoldsSessions, (holds, {unsubscribe}) => {
+        if (holds) {
+            unsubscribe();
+            runErrand(requestNotifications);
+        }
+    });
+
+    onChange(selectGlance, (glance, {getOriginalState}) => Glance.publish(glance, glance.running !== selectGlance(getOriginalState()).running));
+
+    // Once hidden, the app can be killed without warning, and the Tile is the next thing seen.
+    onChange(
+        (state) => state.presence.showing,
+        (showing, api) => {
+            if (!showing && shells.size > 0) {
+                shells.forEach((shell, id) => shell.running && api.dispatch(summarizeSession(id)));
+                saveSessions(api);
+                Glance.publish(selectGlance(api.getState()), true);
+            }
+        },
+    );
+
+    return middleware;
+};

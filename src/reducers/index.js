@@ -1,0 +1,9 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import notices from './notices.js';
+import packages from './packages.js';
+import presence from './presence.js';
+import sessions from './sessionList.js';
+import settings from './settings.js';
+import snippets from './snippets.js';
+
+export default combineReducers({notices, packages, presence, sessions, settings, snippets});

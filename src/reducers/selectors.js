@@ -1,0 +1,58 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {COLOR_SCHEMES} from '../lib/colorSchemes.js';
+import {FACE} from '../lib/platform/display.js';
+import {gridFor} from '../lib/sessions/grid.js';
+import {isLive} from '../lib/sessions/records.js';
+import {selectIsInstalled, selectIsWorking} from './packages.js';
+
+const NO_SESSIONS = [];
+
+const setting = (name) => (state) => state.settings[name];
+
+const selectRecords = (state) => state.sessions.items ?? NO_SESSIONS;
+
+export const selectSession = (state, id) => selectRecords(state).find((session) => session.id === id);
+
+/** Running sessions, then exited ones, each with the most recently used first. */
+export const selectSessions = createSelector(selectRecords, (items) => [...items.filter(isLive), ...items.filter((session) => !isLive(session))]);
+
+export const selectLatestSession = (state) => selectSessions(state)[0];
+
+export const selectLiveCount = createSelector(selectRecords, (items) => items.filter(isLive).length);
+
+export const selectShellNames = createSelector(
+    (state) => selectIsInstalled(state, 'bash'),
+    (hasBash) => (hasBash ? ['sh', 'bash'] : ['sh']),
+);
+
+export const selectDefaultShell = (state) => (selectShellNames(state).includes(state.settings.defaultShell) ? state.settings.defaultShell : 'sh');
+
+export const selectGrid = createSelector(setting('fontSize'), (fontSize) => gridFor(FACE, fontSize));
+
+export const selectTerminalOptions = createSelector(selectGrid, setting('scrollbackLines'), setting('colorScheme'), ({cols, rows}, scrollback, scheme) => ({
+    cols,
+    rows,
+    scrollback,
+    palette: COLOR_SCHEMES[scheme].palette,
+}));
+
+export const selectHoldsSessions = (state) => state.settings.keepAlive && selectLiveCount(state) > 0;
+
+/** Why the watch must stay awake, in the notification's words, or null. */
+export const selectAwakeReason = (state) => {
+    const count = selectLiveCount(state);
+
+    if (selectHoldsSessions(state)) {
+        return `${count} ${count === 1 ? 'session' : 'sessions'} running`;
+    }
+
+    return selectIsWorking(state) ? 'Working on packages' : null;
+};
+
+/** All that the Tile and the complication show. */
+export const selectGlance = createSelector(
+    selectLiveCount,
+    (state) => selectLatestSession(state)?.title ?? '',
+    (state) => selectLatestSession(state)?.lastLine ?? '',
+    (running, title, lastLine) => ({running, title, lastLine, summary: `${running} running`}),
+);
