@@ -21,7 +21,7 @@ export const pip = {
         cp "$SCRATCH/record" "$info/RECORD"
         find . -exec touch -d "@$SOURCE_DATE_EPOCH" {} +
         "$python" -m zipfile -c "$OUT/share/python-wheels/pip-$version-py3-none-any.whl" pip "$info"
-        "$python" -m compileall -q -j0 --invalidation-mode=unchecked-hash -s "$DESTDIR" -p / "$site"
+        "$python" -I -m compileall -q --invalidation-mode=unchecked-hash -s "$DESTDIR" -p / "$site"
 
         printf '%s\\n' "#!$PREFIX/bin/python3" 'from pip._internal.cli.main import main' 'raise SystemExit(main())' > "$OUT/bin/pip"
         chmod +x "$OUT/bin/pip"

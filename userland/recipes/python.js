@@ -24,6 +24,8 @@ export const python = {
     ...SOURCE,
     needs: ['buildPython', 'bzip2', 'expat', 'libffi', 'openssl', 'readline', 'sqlite', 'xz', 'zlib'],
     edits: [
+        // Debian's compiler would name its own libc.
+        ['configure', 'MULTIARCH=$($CC --print-multiarch 2>/dev/null)', 'MULTIARCH='],
         // pip is a package of its own, and a venv is still useful without it.
         [
             'Lib/venv/__init__.py',
@@ -53,7 +55,7 @@ export const python = {
         sed -i "s|$SCRATCH|.|g" _sysconfigdata_*.py
 
         # A watch would take seconds to compile what one import needs. Hashes stand in for file times, which archives do not keep.
-        "$python" -m compileall -q -j0 --invalidation-mode=unchecked-hash -s "$DESTDIR" -p / "$PWD"
+        "$python" -I -m compileall -q --invalidation-mode=unchecked-hash -s "$DESTDIR" -p / "$PWD"
 
         # The newer prompt needs an ioctl that Android may deny on a PTY.
         mkdir -p "$OUT/etc/profile.d"
