@@ -37,6 +37,11 @@ export const buildOnce = (name, {inputs, settings}, make) => {
         try {
             make(path.join(scratch, name));
             renameSync(path.join(scratch, name), output);
+        } catch (error) {
+            // A folder cannot be renamed over the one that another process has just finished.
+            if (error.code !== 'ENOTEMPTY' || !existsSync(output)) {
+                throw error;
+            }
         } finally {
             rmSync(scratch, {recursive: true, force: true});
         }

@@ -77,7 +77,10 @@ static void reset_signals(void) {
     sigset_t none;
 
     for (int number = 1; number < NSIG; number++) {
-        sigaction(number, &standard, NULL);
+        // ART's sigaction would log a stack trace for SIGSEGV, which is not safe here. execve removes that handler anyway.
+        if (number != SIGSEGV) {
+            sigaction(number, &standard, NULL);
+        }
     }
 
     sigemptyset(&none);
@@ -136,8 +139,7 @@ static int fork_on_terminal(wrist_child *child, const wrist_command *command, in
 static bool adopt_terminal(wrist_child *child, wrist_error *error) {
     char name[64];
 
-    if (fcntl(child->master, F_SETFD, FD_CLOEXEC) == 0 && fcntl(child->master, F_SETFL, O_NONBLOCK) == 0 &&
-        ptsname_r(child->master, name, sizeof name) == 0) {
+    if (fcntl(child->master, F_SETFD, FD_CLOEXEC) == 0 && fcntl(child->master, F_SETFL, O_NONBLOCK) == 0 && ptsname_r(child->master, name, sizeof name) == 0) {
         child->slave = open(name, O_RDWR | O_NOCTTY | O_NONBLOCK | O_CLOEXEC);
     }
 

@@ -1,6 +1,7 @@
 #include "keyboard.h"
 #include "system.h"
 
+#include <limits.h>
 #include <poll.h>
 #include <unistd.h>
 

@@ -15,7 +15,8 @@ static bool make_address(struct sockaddr_un *address, const char *path, int fold
     errno = ENAMETOOLONG;
 
     // sun_path holds 107 bytes. A longer path is reached through the open folder.
-    return snprintf(address->sun_path, (size_t)size, "%s", path) < size || snprintf(address->sun_path, (size_t)size, "/proc/self/fd/%d/%s", folder, name) < size;
+    return snprintf(address->sun_path, (size_t)size, "%s", path) < size ||
+           snprintf(address->sun_path, (size_t)size, "/proc/self/fd/%d/%s", folder, name) < size;
 }
 
 static bool remove_old_socket(int folder, const char *name) {

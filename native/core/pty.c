@@ -10,7 +10,7 @@
 #include <unistd.h>
 
 enum {
-    GATHER_MS = 4,               // Output that closely follows other output waits this long to fill a batch.
+    GATHER_MS = 4,                  // Output that closely follows other output waits this long to fill a batch.
     LAST_OUTPUT_BYTES = 128 * 1024, // More than a terminal can hold: anything later is a background job's.
 };
 

@@ -35,12 +35,8 @@ static void answer(int client, const char *text) {
 static const char *describe_failure(int status) {
     switch (status) {
     case EAI_NONAME:
-#ifdef EAI_NODATA
     case EAI_NODATA:
-#endif
-#ifdef EAI_ADDRFAMILY
     case EAI_ADDRFAMILY:
-#endif
         return "error NONAME\n";
     case EAI_AGAIN:
         return "error AGAIN\n";

@@ -45,7 +45,7 @@ static bool is_utf8(const char *text) {
 
     for (const unsigned char *at = (const unsigned char *)text; *at;) {
         unsigned lead = *at++;
-        unsigned tail = (lead >= 0xc0) + (lead >= 0xe0) + (lead >= 0xf0);
+        unsigned tail = lead >= 0xf0 ? 3 : lead >= 0xe0 ? 2 : lead >= 0xc0;
         uint32_t point = lead & (0x7fu >> tail);
 
         for (unsigned i = 0; i < tail; i++, at++) {

@@ -31,31 +31,54 @@ static void free_owner(JNIEnv *env, owner *self) {
     free(self);
 }
 
-static jlong open_owner(JNIEnv *env, jobject events, bool is_server) {
+static owner *new_owner(JNIEnv *env, jobject events, wrist_error *error) {
     owner *self = calloc(1, sizeof *self);
-    wrist_error error;
 
     if (!self || !(self->events = (*env)->NewGlobalRef(env, events))) {
         free(self);
-        wrist_fail(&error, ENOMEM, "Cannot open the core");
-    } else if (is_server ? (self->server = wrist_server_open((wrist_server_listener){send_request, self->events}, &error)) != NULL
-                         : (self->ptys = wrist_ptys_open((wrist_pty_listener){send_output, send_exit, self->events}, &error)) != NULL) {
+        wrist_fail(error, ENOMEM, "Cannot open the core");
+
+        return NULL;
+    }
+
+    return self;
+}
+
+/** Throws `error` if the owner has nothing to own. */
+static jlong handle_of(JNIEnv *env, owner *self, const wrist_error *error) {
+    if (self && (self->ptys || self->server)) {
         return (jlong)(intptr_t)self;
-    } else {
+    }
+
+    if (self) {
         free_owner(env, self);
     }
 
-    throw_error(env, &error);
+    throw_error(env, error);
 
     return 0;
 }
 
 NATIVE(jlong, openPtys, jobject events) {
-    return open_owner(env, events, false);
+    wrist_error error;
+    owner *self = new_owner(env, events, &error);
+
+    if (self) {
+        self->ptys = wrist_ptys_open((wrist_pty_listener){send_output, send_exit, self->events}, &error);
+    }
+
+    return handle_of(env, self, &error);
 }
 
 NATIVE(jlong, openServer, jobject events) {
-    return open_owner(env, events, true);
+    wrist_error error;
+    owner *self = new_owner(env, events, &error);
+
+    if (self) {
+        self->server = wrist_server_open((wrist_server_listener){send_request, self->events}, &error);
+    }
+
+    return handle_of(env, self, &error);
 }
 
 NATIVE(void, close, jlong handle) {

@@ -94,8 +94,8 @@ static napi_value spawn(napi_env env, napi_callback_info info) {
     wrist_error error;
     pid_t pid = 0;
 
-    bool started = add_strings(env, given.at[2], &paths, &error) && add_strings(env, given.at[3], &argv, &error) &&
-                   add_strings(env, given.at[4], &variables, &error);
+    bool started =
+        add_strings(env, given.at[2], &paths, &error) && add_strings(env, given.at[3], &argv, &error) && add_strings(env, given.at[4], &variables, &error);
 
     if (started) {
         wrist_command command = {paths.items[0], argv.items, variables.items, paths.items[1], int_of(env, given.at[5]), int_of(env, given.at[6])};
@@ -191,18 +191,12 @@ static napi_value hang_up(napi_env env, napi_callback_info info) {
 
 NAPI_MODULE_INIT() {
     const napi_property_descriptor functions[] = {
-        {.utf8name = "open", .method = open_core},
-        {.utf8name = "close", .method = close_core},
-        {.utf8name = "spawn", .method = spawn},
-        {.utf8name = "write", .method = write_input},
-        {.utf8name = "resize", .method = resize},
-        {.utf8name = "acknowledge", .method = acknowledge},
-        {.utf8name = "kill", .method = kill_session},
-        {.utf8name = "readsSecret", .method = reads_secret},
-        {.utf8name = "listen", .method = listen_on},
-        {.utf8name = "reply", .method = reply},
-        {.utf8name = "hangUp", .method = hang_up},
-        {.utf8name = "runFileJob", .method = run_file_job},
+        {.utf8name = "open", .method = open_core},    {.utf8name = "close", .method = close_core},
+        {.utf8name = "spawn", .method = spawn},       {.utf8name = "write", .method = write_input},
+        {.utf8name = "resize", .method = resize},     {.utf8name = "acknowledge", .method = acknowledge},
+        {.utf8name = "kill", .method = kill_session}, {.utf8name = "readsSecret", .method = reads_secret},
+        {.utf8name = "listen", .method = listen_on},  {.utf8name = "reply", .method = reply},
+        {.utf8name = "hangUp", .method = hang_up},    {.utf8name = "runFileJob", .method = run_file_job},
     };
 
     napi_define_properties(env, exports, sizeof functions / sizeof *functions, functions);
