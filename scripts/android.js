@@ -55,10 +55,11 @@ const inspectWatch = (adb) => {
 };
 
 const ensureUserland = (abis) => {
-    const parts = abis.flatMap((abi) => USERLAND_PARTS.map((part) => path.join(BUILD, 'userland', ARCHITECTURES[abi], part)));
+    const isBuilt = (arch) => USERLAND_PARTS.every((part) => existsSync(path.join(BUILD, 'userland', arch, part)));
+    const missing = abis.map((abi) => ARCHITECTURES[abi]).filter((arch) => !isBuilt(arch));
 
-    if (!parts.every(existsSync)) {
-        run('npm', ['run', 'userland'], 'The userland did not build: see docs/userland.md.');
+    if (missing.length > 0) {
+        run('npm', ['run', 'userland', '--', '--package=base', ...missing.map((arch) => `--arch=${arch}`)], 'The base did not build: see docs/userland.md.');
     }
 };
 

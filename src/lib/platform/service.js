@@ -1,9 +1,11 @@
 import notifee, {AndroidImportance} from '@notifee/react-native';
+import {Watch} from './native';
+
+// There is no registerForegroundService: android/patches takes away the task that it would run.
 
 const ID = 'sessions';
 
-// The service lives until this promise settles or it is stopped by name.
-notifee.registerForegroundService(() => new Promise(() => {}));
+const STOP_MS = 500;
 
 // Tapping the notification opens the app by itself, but notifee warns unless something listens.
 notifee.onBackgroundEvent(async () => {});
@@ -22,4 +24,8 @@ export const showService = async (text) => {
     });
 };
 
-export const stopService = () => notifee.stopForegroundService();
+/** notifee answers before the service has stopped. A start in that gap would be stopped with it, and the next one would crash the app. */
+export const stopService = async () => {
+    await notifee.stopForegroundService();
+    await Watch.sleep(STOP_MS);
+};

@@ -1,0 +1,88 @@
+// scripts/android.js in a copy of the project, with shell scripts standing in for adb, Gradle and npm.
+import {spawnSync} from 'node:child_process';
+import {cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import {ROOT} from '../../scripts/paths.cjs';
+
+let root;
+
+const put = (file, text) => {
+    mkdirSync(path.dirname(path.join(root, file)), {recursive: true});
+    writeFileSync(path.join(root, file), text, {mode: 0o755});
+};
+
+const tool = (file, body = '') => put(file, `#!/bin/sh\necho "${path.basename(file)} $*" >> "${root}/calls"\n${body}\n`);
+
+const connectWatch = (api, abis) => tool('sdk/platform-tools/adb', `case "$*" in *version.sdk) echo ${api};; *abilist) echo ${abis};; esac`);
+
+const android = (...args) => {
+    const env = {HOME: root, ANDROID_HOME: path.join(root, 'sdk'), PATH: path.join(root, 'bin')};
+    const {status, stderr} = spawnSync(process.execPath, [path.join(root, 'scripts/android.js'), ...args], {env, encoding: 'utf8'});
+    const calls = readFileSync(path.join(root, 'calls'), 'utf8').split('\n');
+
+    return {status, stderr, calls: calls.filter((call) => call !== '' && !call.includes('getprop'))};
+};
+
+beforeEach(() => {
+    root = mkdtempSync(path.join(os.tmpdir(), 'wristsh-android-'));
+    cpSync(path.join(ROOT, 'scripts'), path.join(root, 'scripts'), {recursive: true});
+    put('package.json', '{"type": "module"}');
+    put('calls', '');
+    tool('android/gradlew');
+    tool('bin/npm');
+});
+
+afterEach(() => rmSync(root, {recursive: true}));
+
+test("builds the userland and a release for the watch's ABI, installs it and opens it", () => {
+    connectWatch(34, 'armeabi-v7a,armeabi');
+
+    expect(android()).toMatchObject({
+        status: 0,
+        calls: [
+            'npm run userland -- --package=base --arch=arm',
+            'gradlew :app:assembleRelease -PreactNativeArchitectures=armeabi-v7a -PwristshAllowDebugKey=true',
+            expect.stringMatching(/^adb install -r .*\/android\/app\/build\/outputs\/apk\/release\/app-release\.apk$/),
+            'adb shell am start -n io.wristsh/.MainActivity',
+        ],
+    });
+});
+
+test('uses a userland that is already built', () => {
+    connectWatch(36, 'arm64-v8a,armeabi-v7a');
+    put('build/userland/aarch64/loader', '');
+    put('build/userland/aarch64/base.tar.gz', '');
+
+    expect(android().calls[0]).toContain('-PreactNativeArchitectures=arm64-v8a ');
+});
+
+test('--no-install builds every ABI and needs no watch', () => {
+    tool('sdk/platform-tools/adb', 'exit 1');
+
+    expect(android('--no-install')).toMatchObject({
+        status: 0,
+        calls: [expect.stringContaining('--arch=arm --arch=aarch64 --arch=x86_64'), expect.stringContaining('=armeabi-v7a,arm64-v8a,x86_64 ')],
+    });
+});
+
+test('a failed build installs nothing', () => {
+    connectWatch(34, 'armeabi-v7a');
+    tool('android/gradlew', 'exit 1');
+
+    expect(android()).toMatchObject({
+        stderr: expect.stringContaining('The APK did not build'),
+        calls: [expect.stringContaining('userland'), expect.stringContaining('gradlew')],
+    });
+});
+
+test.each([
+    ['no SDK', () => {}, 'No Android SDK was found'],
+    ['no watch', () => tool('sdk/platform-tools/adb', 'exit 1'), 'Connect one watch'],
+    ['Wear OS 3', () => connectWatch(30, 'armeabi-v7a'), 'this watch has API 30'],
+    ['an unknown ABI', () => connectWatch(34, 'riscv64'), 'this watch has only riscv64'],
+])('with %s it says so before building anything', (name, arrange, message) => {
+    arrange();
+
+    expect(android()).toMatchObject({stderr: expect.stringContaining(message), calls: []});
+});
