@@ -125,6 +125,21 @@ describe('output', () => {
         expect(Math.max(...batches().map((text) => text.length))).toBeLessThanOrEqual(16384);
     });
 
+    test('of four floods at once comes in batches a quarter of the size', async () => {
+        acknowledging = false;
+
+        for (const id of [1, 2, 3, 4]) {
+            await start('yes', id);
+            await eventually(() => batches(id).length === 2);
+        }
+
+        acknowledging = true;
+        core.Pty.acknowledge(4);
+        await eventually(() => batches(4).length > 50);
+
+        expect(Math.max(...batches(4).map((text) => text.length))).toBe(4096);
+    });
+
     test('gathers small writes into batches', async () => {
         await run('i=0; while [ $((i += 1)) -le 20000 ]; do echo $i; done');
 

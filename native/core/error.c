@@ -5,8 +5,7 @@
 #include <stdio.h>
 #include <string.h>
 
-#define NAMED(number) \
-    { number, #number }
+#define NAMED(number) {number, #number}
 
 static const struct {
     int number;

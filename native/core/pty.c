@@ -69,10 +69,21 @@ static void *watch(void *argument) {
     return NULL;
 }
 
-/** Reads until the batch is full or the terminal is empty. False if the terminal is broken. */
-static bool fill_batch(terminal *self) {
-    while (self->batch_length < sizeof self->batch) {
-        ssize_t length = WRIST_RETRY(read(self->child.master, self->batch + self->batch_length, sizeof self->batch - self->batch_length));
+/** Busy terminals split one batch's size, since they share a parser: more floods then put no more in front of a prompt. */
+static size_t batch_limit(const terminal *self) {
+    size_t busy = 1;
+
+    for (const terminal *other = self->ptys->running; other; other = other->next) {
+        busy += other != self && other->in_flight > 0;
+    }
+
+    return (WRIST_BATCH_BYTES + busy - 1) / busy;
+}
+
+/** Reads until the batch has `limit` bytes or the terminal is empty. False if the terminal is broken. */
+static bool fill_batch(terminal *self, size_t limit) {
+    while (self->batch_length < limit) {
+        ssize_t length = WRIST_RETRY(read(self->child.master, self->batch + self->batch_length, limit - self->batch_length));
 
         if (length <= 0) {
             return length < 0 && errno == EAGAIN;
@@ -94,7 +105,7 @@ static void send_batch(terminal *self) {
 }
 
 /** Sleeps, without the lock, until there may be something to do. */
-static void await_work(terminal *self, int timeout) {
+static void await_work(terminal *self, size_t limit, int timeout) {
     // Output is left in the kernel while the window is shut. That holds the program up, and Ctrl-C discards it there.
     short events = (self->in_flight < WRIST_BATCHES_IN_FLIGHT ? POLLIN : 0) | (self->keyboard.backlog.length > 0 ? POLLOUT : 0);
     struct pollfd sources[] = {{.fd = self->alarm, .events = POLLIN}, {.fd = events ? self->child.master : -1, .events = events}};
@@ -106,7 +117,7 @@ static void await_work(terminal *self, int timeout) {
         wrist_alarm_reset(self->alarm);
     }
 
-    bool broken = (events & POLLIN) && (sources[1].revents & ~POLLOUT) && !fill_batch(self);
+    bool broken = (events & POLLIN) && (sources[1].revents & ~POLLOUT) && !fill_batch(self, limit);
 
     pthread_mutex_lock(&self->ptys->lock);
     self->killed |= broken;
@@ -117,11 +128,12 @@ static void await_work(terminal *self, int timeout) {
 static void relay(terminal *self) {
     while (!self->exited && !self->killed) {
         int64_t now = wrist_now_ms();
+        size_t limit = batch_limit(self);
 
         if (self->batch_length == 0) {
-            await_work(self, -1);
-        } else if (self->batch_length < sizeof self->batch && now < self->gather_until) {
-            await_work(self, (int)(self->gather_until - now));
+            await_work(self, limit, -1);
+        } else if (self->batch_length < limit && now < self->gather_until) {
+            await_work(self, limit, (int)(self->gather_until - now));
         } else {
             self->in_flight++;
             self->gather_until = now + GATHER_MS;
@@ -138,7 +150,7 @@ static void send_last_output(terminal *self) {
     bool more = true;
 
     for (size_t sent = 0; more && sent < LAST_OUTPUT_BYTES; sent += sizeof self->batch) {
-        more = fill_batch(self) && self->batch_length == sizeof self->batch;
+        more = fill_batch(self, sizeof self->batch) && self->batch_length == sizeof self->batch;
         send_batch(self);
     }
 }
