@@ -9,6 +9,7 @@ const blobUtil = {
     stat: (path, done) => done(null, {path, type: path === '/folder' ? 'directory' : 'file', size: '3000000000', lastModified: '0'}),
     df: (done) => done(null, {internal_free: '5000000000', internal_total: '8000000000', external_free: '-1', external_total: '-1'}),
     fetchBlob: jest.fn(),
+    fetchBlobForm: jest.fn(),
     cancelRequest: jest.fn(),
 };
 
