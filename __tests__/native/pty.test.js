@@ -147,7 +147,7 @@ describe('output', () => {
     });
 
     test('still arrives after the program has closed the terminal for a while', async () => {
-        expect(await run('exec < /dev/null > /dev/null 2>&1; sleep 0.2; echo back > /dev/tty')).toEqual({code: 0, text: 'back\r\n'});
+        expect(await run('exec <&- >&- 2>&-; sleep 0.2; echo back > /dev/tty')).toEqual({code: 0, text: 'back\r\n'});
     });
 });
 
