@@ -36,6 +36,15 @@ const worklets = (babel) => ({
         }),
 });
 
+/** esbuild gives a "type": "module" package Node's default imports, and Metro does not. A path that a plugin resolves has no such type. */
+const metroImports = {
+    name: 'metro-imports',
+    setup: (build) =>
+        build.onResolve({filter: /^\..*\.js$/}, ({path: file, resolveDir}) =>
+            resolveDir.includes('node_modules') ? undefined : {path: path.resolve(resolveDir, file)},
+        ),
+};
+
 export const bundle = async () => {
     if (isCurrent()) {
         return;
@@ -65,7 +74,7 @@ export const bundle = async () => {
         loader: {'.js': 'jsx', '.png': 'file', '.ttf': 'file', '.html': 'copy', '.wasm': 'copy'},
         define: {__DEV__: 'false', global: 'globalThis', 'process.env.NODE_ENV': '"production"', 'process.env.JEST_WORKER_ID': 'undefined'},
         external: ['fs', 'path', 'react-native-web/Libraries/*'],
-        plugins: [worklets(babel)],
+        plugins: [metroImports, worklets(babel)],
         logLevel: 'error',
     });
 

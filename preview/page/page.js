@@ -53,6 +53,7 @@ const wireButtons = ({Computer}) => {
     toggle('offline', (offline) => {
         controls.offline = offline;
         Computer.setOffline(offline);
+        emit('offline');
     });
 };
 

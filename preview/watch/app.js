@@ -1,6 +1,8 @@
 // What MainActivity does on the watch.
 import './timers.js';
 import './fontScale.js';
+import './layout.js';
+import './touch.js';
 import './watch.css';
 import {AppRegistry} from 'react-native';
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb.js';

@@ -29,15 +29,16 @@ export const createEffects = () => {
 
     onChange(selectTerminalOptions, (options) => shells.forEach((shell) => shell.configure(options)));
 
-    onChange(selectAwakeReason, (reason, {dispatch}) =>
-        keepAwake.set(reason).catch((error) => dispatch(showNotice(`Sessions may stop with the screen: ${error.message}`))),
-    );
+    const stayAwake = ({dispatch, getState}) =>
+        keepAwake.set(selectAwakeReason(getState())).catch((error) => dispatch(showNotice(`Sessions may stop with the screen: ${error.message}`)));
 
-    onChange(selectHoldsSessions, (holds, {unsubscribe}) => {
-        if (holds) {
-            unsubscribe();
-            runErrand(requestNotifications);
-        }
+    onChange(selectAwakeReason, (reason, api) => stayAwake(api));
+
+    // No shell waits for the answer. A notification from before the permission stays hidden, so it is posted again.
+    onChange(selectHoldsSessions, async (holds, api) => {
+        api.unsubscribe();
+        await runErrand(requestNotifications);
+        await stayAwake(api);
     });
 
     onChange(selectGlance, (glance, {getOriginalState}) => Glance.publish(glance, glance.running !== selectGlance(getOriginalState()).running));

@@ -1,6 +1,13 @@
 import {chromium} from 'playwright-core';
-import {findProgram} from '../../../scripts/system.js';
+import {ensureSystemPackages, findProgram} from '../../../scripts/system.js';
 
 const FLAGS = ['--disable-quic', '--disable-background-networking', '--disable-component-update', '--disable-sync', '--enable-unsafe-swiftshader'];
 
-export const launchBrowser = () => chromium.launch({executablePath: process.env.CHROMIUM ?? findProgram('chromium'), args: FLAGS});
+/** The path of Chromium: $CHROMIUM, or else Debian's. DejaVu is the font that tests of fallback rely on. */
+export const ensureBrowser = () => {
+    ensureSystemPackages({chromium: process.env.CHROMIUM ?? 'chromium', fontconfig: 'fc-match', 'fonts-dejavu-core': '/usr/share/fonts/truetype/dejavu'});
+
+    return process.env.CHROMIUM ?? findProgram('chromium');
+};
+
+export const launchBrowser = () => chromium.launch({executablePath: ensureBrowser(), args: FLAGS});

@@ -17,7 +17,8 @@ export const SessionRow = memo(({session}) => {
     const now = useNow(useIsSeen() && live);
     const state = live ? 'running' : 'exited';
     const elapsed = describeElapsed(session, now);
-    const showActions = () => navigation.navigate('SessionActions', {id: session.id});
+    const open = (screen) => navigation.isFocused() && navigation.navigate(screen, {id: session.id});
+    const showActions = () => open('SessionActions');
     const longPress = useLongPressGesture({runOnJS: true, minDuration: 450, onActivate: showActions});
 
     return (
@@ -27,7 +28,7 @@ export const SessionRow = memo(({session}) => {
                     label={[session.title, state, elapsed, session.lastLine].filter(Boolean).join(', ')}
                     accessibilityActions={MORE}
                     onAccessibilityAction={showActions}
-                    onPress={() => navigation.navigate('Terminal', {id: session.id})}
+                    onPress={() => open('Terminal')}
                 >
                     <Text style={styles.strong} numberOfLines={1}>
                         {session.title}

@@ -75,7 +75,9 @@ export class FallbackText {
     clear() {
         this.paragraphs.forEach(({paragraph}) => paragraph.dispose());
         this.paragraphs.clear();
-        this.builder?.dispose();
+
+        // Only the browser's builder can be disposed of. Android's is collected.
+        this.builder?.dispose?.();
         this.builder = null;
     }
 }

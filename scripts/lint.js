@@ -1,0 +1,20 @@
+// npm run lint: ESLint with Prettier, ktlint, and the C core with warnings as errors.
+import {ESLint} from 'eslint';
+import {buildAddon} from '../native/build.js';
+import {runKtlint} from './kotlin.js';
+import {ROOT} from './paths.cjs';
+
+const fix = process.argv.includes('--fix');
+const eslint = new ESLint({cwd: ROOT, fix});
+const results = await eslint.lintFiles(['.']);
+const report = (await eslint.loadFormatter('stylish')).format(results);
+
+await ESLint.outputFixes(results);
+process.stdout.write(report);
+buildAddon();
+
+if (!runKtlint({fix}) || report !== '') {
+    process.exit(1);
+}
+
+console.log('Lint found nothing.');

@@ -1,0 +1,42 @@
+// npm test: sets up what the tests need, lints, and runs them. Arguments go to Jest, and skip the lint.
+import {spawnSync} from 'node:child_process';
+import {availableParallelism} from 'node:os';
+import {ensureBrowser} from '../__tests__/e2e/support/browser.js';
+import {prepareNativeTests} from '../__tests__/native/support/builds.js';
+import {bundle} from '../preview/bundle.js';
+import {ARCH} from '../preview/mount.js';
+import {buildUserland} from '../userland/build.js';
+import {ROOT} from './paths.cjs';
+import {ensureSystemPackages} from './system.js';
+
+const JEST = 'node_modules/jest/bin/jest.js';
+
+const node = (...command) => {
+    const {status} = spawnSync(process.execPath, command, {cwd: ROOT, stdio: 'inherit'});
+
+    if (status !== 0) {
+        process.exit(status ?? 1);
+    }
+};
+
+const chosen = process.argv.slice(2);
+
+ensureBrowser();
+ensureSystemPackages({bubblewrap: 'bwrap'});
+
+if (chosen.length === 0) {
+    node('scripts/launch.js', 'scripts/lint.js');
+}
+
+prepareNativeTests();
+await buildUserland({archs: [ARCH], packages: ['base', 'curl']});
+await bundle();
+
+if (chosen.length > 0) {
+    node(JEST, ...chosen);
+} else {
+    node(JEST, '--selectProjects', 'app', 'node');
+
+    // Each browser test keeps two cores busy.
+    node(JEST, '--selectProjects', 'e2e', `--maxWorkers=${Math.ceil(availableParallelism() / 2)}`);
+}
