@@ -20,7 +20,8 @@ export const baseFolder = (arch) => path.join(BUILD, 'userland', arch);
 const PROCESSORS = {
     // Debian's armhf compiler already makes Thumb-2 code for ARMv7, as armeabi-v7a asks.
     arm: {debian: 'armhf', gnu: 'arm-linux-gnueabihf', pageSize: 4096},
-    aarch64: {debian: 'arm64', gnu: 'aarch64-linux-gnu', pageSize: 16384},
+    // libgcc's atomics call a function that only glibc exports.
+    aarch64: {debian: 'arm64', gnu: 'aarch64-linux-gnu', pageSize: 16384, flags: ['-mno-outline-atomics']},
     x86_64: {debian: 'amd64', gnu: 'x86_64-linux-gnu', pageSize: 16384},
 };
 
@@ -31,7 +32,7 @@ export const targetFor = (arch) => {
         throw new SetupError(`There is no architecture "${arch}". Choose from: ${ARCHS.join(', ')}`);
     }
 
-    const {debian, gnu, pageSize} = PROCESSORS[arch];
+    const {debian, gnu, pageSize, flags = []} = PROCESSORS[arch];
     const native = os.machine() === arch;
     const headers = native ? '/usr/include' : `/usr/${gnu}/include`;
     const asm = native ? `${headers}/${gnu}/asm` : `${headers}/asm`;
@@ -40,6 +41,7 @@ export const targetFor = (arch) => {
         arch,
         gnu,
         pageSize,
+        flags,
         triplet: gnu.replace('gnu', 'musl'),
         compiler: `${gnu}-gcc`,
         kernelHeaders: [`${headers}/linux`, `${headers}/asm-generic`, asm],

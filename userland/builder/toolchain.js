@@ -20,7 +20,7 @@ const specsFor = (target, sysroot, scratch) => `
 -nostdinc -isystem ${sysroot}/include -isystem include%s %(debian_cpp_options)
 
 *cc1:
-%(debian_cc1) -nostdinc -isystem ${sysroot}/include -isystem include%s -ffile-prefix-map=${scratch}=. ${COMPILE}
+%(debian_cc1) -nostdinc -isystem ${sysroot}/include -isystem include%s -ffile-prefix-map=${scratch}=. ${[COMPILE, ...target.flags].join(' ')}
 
 *link_libgcc:
 -L${sysroot}/lib -L .%s -rpath-link ${sysroot}/lib

@@ -17,13 +17,13 @@ LINK_FUZZ_PROGRAMS =
 $(printf 'NO_%s = yes\\n' EXPAT GETTEXT GITWEB OPENSSL PERL PYTHON REGEX TCLTK)
 END
         # Its own install target would also build the servers and the test suite's programs.
-        scripts=(git-{merge-octopus,merge-one-file,merge-resolve,request-pull,sh-i18n,sh-setup,submodule})
-        make git git-remote-http "\${scripts[@]}"
+        helpers=(git-{merge-octopus,merge-one-file,merge-resolve,remote-http,request-pull,sh-i18n,sh-i18n--envsubst,sh-setup,submodule})
+        make git "\${helpers[@]}"
         make -C templates install prefix="$PREFIX"
         rm "$OUT"/share/git-core/templates/hooks/*.sample
 
         cp git "$OUT/bin"
-        install -Dt "$OUT/libexec/git-core" git-remote-http "\${scripts[@]}"
+        install -Dt "$OUT/libexec/git-core" "\${helpers[@]}"
         ln -s git-remote-http "$OUT/libexec/git-core/git-remote-https"
 
         # A clone or push between two folders on the watch starts these by name.
@@ -31,8 +31,12 @@ END
 
         # Archives hold no empty folders, and people expect .git/hooks to exist.
         echo 'Put executable hooks, such as pre-commit, in this folder.' > "$OUT/share/git-core/templates/hooks/README"
+
+        # A watch has no mail domain, so git would refuse the first commit. "git config --global" overrides these.
+        mkdir "$OUT/etc"
+        printf '%s\\n' '[user]' 'name = Watch' 'email = watch@localhost' '[init]' 'defaultBranch = main' > "$OUT/etc/gitconfig"
     `,
     packages: {
-        git: {description: 'Distributed version control', depends: ['libcurl', 'zlib'], files: /^(bin|libexec|share)\//},
+        git: {description: 'Distributed version control', depends: ['libcurl', 'zlib'], files: /^(bin|etc|libexec|share)\//},
     },
 };
