@@ -32,6 +32,8 @@ export class StoredValue {
     async load() {
         let result = this.revive(undefined);
 
+        this.loaded = false;
+
         try {
             const text = await getItem(this.key);
 

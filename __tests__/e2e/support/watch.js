@@ -1,5 +1,5 @@
 // A watch for tests and benchmarks: the real preview in Chromium, used by finger, crown and keyboard.
-import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
@@ -34,7 +34,7 @@ export class Watch {
 
     /**
      * Options: `size`, `fontScale`, `systemShell`, `repository` ({url, publicKey}), `stored` (AsyncStorage's text or value by key),
-     * and `data`, a folder to use in place of a new one.
+     * `data` (a folder to use in place of a new one), `beforeBoot(watch)`, and `shell`, to start one.
      */
     static async open(options = {}) {
         const watch = new Watch();
@@ -54,8 +54,18 @@ export class Watch {
         watch.page.setDefaultTimeout(PATIENCE);
         watch.page.on('pageerror', (error) => watch.errors.push(error.stack));
         watch.face = watch.page.frameLocator('#face');
-        await options.beforeBoot?.(watch);
-        await watch.boot();
+
+        try {
+            await options.beforeBoot?.(watch);
+            await watch.boot();
+
+            if (options.shell) {
+                await watch.startShell();
+            }
+        } catch (error) {
+            await watch.close();
+            throw error;
+        }
 
         return watch;
     }
@@ -82,7 +92,7 @@ export class Watch {
 
     async close() {
         await this.browser.close();
-        await this.preview.kill();
+        await this.preview?.kill();
 
         if (this.options.data === undefined) {
             rmSync(this.data, {recursive: true, force: true, maxRetries: 5});
@@ -91,6 +101,25 @@ export class Watch {
         if (this.errors.length > 0) {
             throw new Error(`The page threw:\n${this.errors.join('\n')}`);
         }
+    }
+
+    /** What AsyncStorage holds under a key. */
+    stored(key) {
+        return JSON.parse(readFileSync(path.join(this.storage, `${key}.json`), 'utf8'));
+    }
+
+    readHome(name) {
+        return readFileSync(path.join(this.files, 'home', name), 'utf8');
+    }
+
+    /** Makes a file in the home folder, for a command that waits for it. */
+    touch(name, text = '') {
+        writeFileSync(path.join(this.files, 'home', name), text);
+    }
+
+    /** Sends the app an event from the device that the preview has no control for. */
+    emit(event, payload) {
+        return this.page.evaluate((message) => window.device.emit(...message), [event, payload]);
     }
 
     /** The app's frame, for `evaluate`. */

@@ -1,0 +1,58 @@
+import {launch, settle, watch} from '../../__mocks__/watch.js';
+import React from 'react';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Provider} from 'react-redux';
+import {TypingField} from '../../src/components/TypingField/TypingField.js';
+import {shells} from '../../src/lib/sessions/shells.js';
+import {startSession} from '../../src/reducers/sessions.js';
+
+const field = () => screen.getByLabelText('Terminal input');
+
+const openField = async () => {
+    const store = await launch();
+    const shell = shells.get(store.dispatch(startSession()));
+    const keys = [];
+
+    await settle();
+    await render(
+        <Provider store={store}>
+            <TypingField shell={shell} onKeys={(more) => keys.push(...more)} onClose={() => keys.push('closed')} />
+        </Provider>,
+    );
+    await act(settle);
+
+    return {keys, terminal: watch.Pty.terminals[0]};
+};
+
+afterEach(() => act(async () => watch.Pty.terminals[0].exit(0)));
+
+test('the keyboard is asked for literal text', async () => {
+    await openField();
+
+    expect(field().props).toMatchObject({autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', importantForAutofill: 'no', secureTextEntry: false});
+});
+
+test('the field is masked when a password prompt appears while it is open', async () => {
+    const {terminal} = await openField();
+
+    terminal.secret = true;
+    await act(async () => terminal.print('Password:'));
+
+    expect(field().props.secureTextEntry).toBe(true);
+});
+
+test('a Backspace that Android reports after emptying the field is sent once', async () => {
+    const {keys} = await openField();
+    const reportBackspace = () => fireEvent(field(), 'keyPress', {nativeEvent: {key: 'Backspace'}});
+
+    await fireEvent.changeText(field(), 'a');
+    await fireEvent.changeText(field(), '');
+    await reportBackspace();
+
+    expect(keys).toEqual(['a', 'Backspace']);
+
+    await reportBackspace();
+    await fireEvent(field(), 'submitEditing');
+
+    expect(keys).toEqual(['a', 'Backspace', 'Backspace', 'Enter']);
+});

@@ -1,0 +1,132 @@
+import {launch, settle, watch} from '../../__mocks__/watch.js';
+import {selectLiveCount, selectSession} from '../../src/reducers/selectors.js';
+import {sessionEvents} from '../../src/reducers/sessionList.js';
+import {endAllSessions, killSession, startSession, typeIntoSession} from '../../src/reducers/sessions.js';
+
+const launchShell = async (stored) => {
+    const store = await launch(stored);
+    const id = store.dispatch(startSession());
+
+    await settle();
+
+    return {...store, id, terminal: watch.Pty.terminals[0], session: () => selectSession(store.getState(), id)};
+};
+
+test('rapid taps start four sessions and no more', async () => {
+    const {dispatch, getState} = await launch();
+    const ids = Array.from({length: 10}, () => dispatch(startSession()));
+
+    await settle();
+
+    expect(ids.filter(Boolean)).toHaveLength(4);
+    expect(watch.Pty.terminals).toHaveLength(4);
+    expect(getState().notices).toEqual(['Close a session first']);
+    expect(watch.showService).toHaveBeenLastCalledWith('4 sessions running');
+});
+
+test('Restart keeps to the limit, and tapping it twice starts one shell', async () => {
+    const {dispatch, getState, id, terminal} = await launchShell();
+
+    terminal.exit(0);
+    await settle();
+
+    const others = [1, 2, 3, 4].map(() => dispatch(startSession()));
+
+    expect(dispatch(startSession({id}))).toBeNull();
+
+    await dispatch(killSession(others[0]));
+    await settle();
+    dispatch(startSession({id}));
+    dispatch(startSession({id}));
+    await settle();
+
+    expect(selectLiveCount(getState())).toBe(4);
+    expect(watch.Pty.terminals).toHaveLength(6);
+});
+
+test('a session that is ended while it starts does not live on', async () => {
+    const {dispatch, getState} = await launch();
+
+    dispatch(startSession());
+    await dispatch(endAllSessions());
+    await settle();
+
+    expect(getState().sessions.items).toMatchObject([{state: 'exited', exitCode: 129, failure: null}]);
+    expect(watch.Watch.holdWakeLock.mock.calls.at(-1)).toEqual([false]);
+    expect(watch.stopService).toHaveBeenCalled();
+});
+
+test('a shell that cannot start gives the reason, and frees its place', async () => {
+    const {dispatch, getState} = await launch();
+
+    watch.Pty.refusal = new Error('Permission denied');
+    dispatch(startSession());
+    await settle();
+
+    expect(getState().sessions.items).toMatchObject([{state: 'exited', failure: 'Permission denied'}]);
+});
+
+test('a service that is refused is reported, and the shell runs', async () => {
+    const {dispatch, getState} = await launch();
+
+    watch.showService.mockRejectedValueOnce(new Error('not allowed'));
+    dispatch(startSession());
+    await settle();
+
+    expect(getState().notices).toEqual(['Sessions may stop with the screen: not allowed']);
+    expect(getState().sessions.items[0].state).toBe('running');
+});
+
+test('while hidden, each batch is acknowledged and summarized with no timer', async () => {
+    const {terminal, session} = await launchShell();
+
+    watch.emit('presence', {visible: false});
+    terminal.print('\x1b]7;file:///files/home/a%20b\x07\x1b]2;make\x07one\r\n');
+    terminal.print('two\r\n');
+
+    expect(terminal.acknowledged).toBe(2);
+    expect(session()).toMatchObject({title: 'make', cwd: '/files/home/a b', lastLine: 'two'});
+    expect(watch.Glance.publish).toHaveBeenLastCalledWith({running: 1, summary: '1 running', title: 'make', lastLine: 'two'}, false);
+});
+
+test("the user's title outranks a program's", async () => {
+    const {dispatch, id, terminal, session} = await launchShell();
+
+    dispatch(sessionEvents.renamed({id, title: 'mine'}));
+    terminal.print('\x1b]2;theirs\x07');
+    terminal.exit(0);
+    await settle();
+
+    expect(session().title).toBe('mine');
+});
+
+test('dimming the screen is not leaving', async () => {
+    const {getState, session} = await launchShell({settings: '{"keepAlive": false}'});
+
+    watch.emit('ambient', {dimmed: true});
+    await settle();
+
+    expect([getState().presence.showing, session().state]).toEqual([false, 'running']);
+});
+
+test('inserted text holds no control character, and text for an ended session goes nowhere', async () => {
+    const {dispatch, getState, id, terminal} = await launchShell();
+
+    dispatch(typeIntoSession({id, text: 'a\nb\r\x0fc\x1b[201~\x85d', run: false}));
+
+    expect(terminal.input).toBe('a b c [201~ d');
+
+    terminal.exit(0);
+    dispatch(startSession());
+    await settle();
+
+    expect(dispatch(typeIntoSession({id, text: 'rm x', run: true}))).toBeNull();
+    expect(watch.Pty.terminals[1].input).toBe('');
+    expect(getState().notices).toEqual(['That session has ended']);
+});
+
+test('a stored bash that is not installed falls back to sh', async () => {
+    const {terminal} = await launchShell({settings: '{"defaultShell": "bash"}'});
+
+    expect(terminal.argv.at(-1)).toBe('/files/usr/bin/sh');
+});
