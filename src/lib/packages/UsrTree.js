@@ -112,11 +112,12 @@ export class UsrTree {
         }
 
         // Dropped files go first, since a new file may need the name of an old folder.
-        await this.withdraw(name, without(previous.files, files));
+        const keptDropped = await this.withdraw(name, without(previous.files, files));
+
         await this.context.Prefix.move(folder, this.context.paths.usr, without(files, [...hidden, ...kept]));
         await this.records.save({...record, state: 'installed', files, shipped});
 
-        return kept;
+        return [...kept, ...keptDropped];
     }
 
     /** Deletes files of a package, and brings back those of the base that they hid. */
