@@ -46,10 +46,12 @@ const buildSheet = (colors) => {
 
         card: {...outlined, minHeight: TARGET, justifyContent: 'center', paddingHorizontal: '10@s', paddingVertical: 4},
         button: {...outlined, ...centered, flexDirection: 'row', gap: 6, minHeight: TARGET, paddingHorizontal: 4},
+        buttonShared: {flexGrow: 1, flexShrink: 1, minWidth: TARGET},
+        buttonSharedLabel: {fontSize: '12@ms'},
         buttonLarge: {minHeight: '56@s'},
         buttonPrimary: {backgroundColor: colors.accent, borderColor: colors.accent},
         buttonLink: {backgroundColor: 'transparent', borderWidth: 0},
-        buttonLabel: {...smallCaps, flexShrink: 1, fontSize: '14@ms'},
+        buttonLabel: {...smallCaps, flexShrink: 1},
         roundTarget: {...centered, width: TARGET, height: TARGET, borderRadius: TARGET / 2},
         roundFace: {...outlined, ...centered, width: '38@ms', height: '38@ms', borderRadius: TARGET / 2},
         roundLabel: {fontFamily: text.fontFamily, fontWeight: 'bold'},

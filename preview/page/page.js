@@ -46,6 +46,10 @@ const toggle = (id, change) => {
 
 const wireButtons = ({Computer}) => {
     element('back').onclick = () => controls.hidden === null && emit('backButton');
+
+    // Pressing these leaves the focus in the app, as a watch's own buttons do.
+    document.querySelectorAll('main button').forEach((button) => (button.onmousedown = (event) => event.preventDefault()));
+
     element('cover').onclick = () => setHidden(null);
 
     toggle('screen-off', (off) => setHidden(off ? 'screenOff' : null));

@@ -8,8 +8,10 @@ import {startPreview} from './preview.js';
 
 const PATIENCE = 20000;
 
-/** The wheel's pixels for one dp of the crown. */
-const PIXELS_PER_DP = 1 / 0.48;
+const DENSITY = 2;
+
+/** The wheel's device pixels for one dp of the crown. */
+const PIXELS_PER_DP = DENSITY / 0.48;
 
 /** Retries `check` until it stops throwing, and resolves to its result. */
 export const eventually = async (check, patience = PATIENCE) => {
@@ -50,7 +52,7 @@ export class Watch {
         }
 
         watch.browser = await launchBrowser();
-        watch.page = await watch.browser.newPage({viewport: {width: 760, height: 460}, deviceScaleFactor: 2});
+        watch.page = await watch.browser.newPage({viewport: {width: 760, height: 460}, deviceScaleFactor: DENSITY});
         watch.page.setDefaultTimeout(PATIENCE);
         watch.page.on('pageerror', (error) => watch.errors.push(error.stack));
         watch.face = watch.page.frameLocator('#face');

@@ -9,7 +9,7 @@ export const ActionButton = ({label, icon, kind = 'plain', large = false, shared
     const color = {plain: colors.text, primary: colors.face, danger: colors.danger, link: colors.accent}[kind];
     const look = [
         styles.button,
-        shared ? styles.grow : styles.row,
+        shared ? styles.buttonShared : styles.row,
         large && styles.buttonLarge,
         kind === 'primary' && styles.buttonPrimary,
         kind === 'link' && styles.buttonLink,
@@ -26,7 +26,7 @@ export const ActionButton = ({label, icon, kind = 'plain', large = false, shared
             {...rest}
         >
             {icon && <Glyph name={icon} color={color} />}
-            <Text style={[styles.buttonLabel, {color}]}>{label}</Text>
+            <Text style={[styles.buttonLabel, shared && styles.buttonSharedLabel, {color}]}>{label}</Text>
         </Pressable>
     );
 };

@@ -2,8 +2,8 @@ import {onNative, Prefix, Pty} from '../platform/native';
 import {Emulator, encodeFocus, encodeKey, encodeMouse} from '../terminal/index.js';
 import {asOneLine} from '../text.js';
 
-/** A shell that ends this soon, untouched, with a loader's code or a signal, never really started. */
-const STILLBORN = {withinMs: 3000, lowestCode: 126};
+/** A shell that fails within this many ms, untouched, never really started: its loader refused it, or the system did. */
+const STARTING_TIME = 3000;
 
 let lastPtyId = 0;
 
@@ -56,10 +56,10 @@ export class Shell {
 
         this.ended = new Promise((resolve) => {
             const onExit = ({code}) => {
-                const stillborn = !this.touched && code >= STILLBORN.lowestCode && Date.now() - startedAt < STILLBORN.withinMs;
+                const failed = code !== 0 && !this.touched && Date.now() - startedAt < STARTING_TIME;
 
                 stop();
-                resolve({exitCode: code, failure: stillborn ? `it ended at once with code ${code}` : null});
+                resolve({exitCode: code, failure: failed ? `it ended at once with code ${code}` : null});
             };
 
             stops.push(own('ptyExit', onExit));

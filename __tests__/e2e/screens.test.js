@@ -1,0 +1,136 @@
+// Walks every screen on the smallest and largest faces. The pictures go to build/screens, for people to look at.
+import path from 'node:path';
+import {BUILD} from '../../scripts/paths.cjs';
+import {eventually, watchesForTests} from './support/watch.js';
+
+const open = watchesForTests();
+
+/** Runs in the page. Lists text that the circle cuts, words split across lines, and controls under 48 dp. */
+const findFaults = () => {
+    const radius = innerWidth / 2;
+    const faults = [];
+    const opacity = (node) => (node ? getComputedStyle(node).opacity * opacity(node.parentElement) : 1);
+    const isOutside = (x, y) => Math.hypot(x - radius, y - radius) > radius + 1;
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+
+    while (walker.nextNode()) {
+        const node = walker.currentNode;
+        const box = node.parentElement.getBoundingClientRect();
+        const cut = getComputedStyle(node.parentElement).overflow !== 'visible';
+
+        for (const word of node.parentElement.checkVisibility() && opacity(node.parentElement) > 0.1 ? node.data.matchAll(/[^\s/-]+/g) : []) {
+            const range = new Range();
+
+            range.setStart(node, word.index);
+            range.setEnd(node, word.index + word[0].length);
+
+            const pieces = Array.from(range.getClientRects()).filter(({right, bottom}) => !cut || (right <= box.right + 1 && bottom <= box.bottom + 1));
+
+            if (pieces.some(({left, right, top, bottom}) => [left, right].some((x) => isOutside(x, top + 2) || isOutside(x, bottom - 2)))) {
+                faults.push(`"${word[0]}" is clipped`);
+            } else if (new Set(pieces.map(({top}) => top)).size > 1) {
+                faults.push(`"${word[0]}" is split`);
+            }
+        }
+    }
+
+    // The terminal's own field is never tapped: it opens with the focus.
+    for (const control of document.querySelectorAll('[role=button], [role=link], [role=switch], [role=radio], [role=tab], input, textarea')) {
+        if (control.checkVisibility() && control.ariaLabel !== 'Terminal input' && Math.min(control.offsetWidth, control.offsetHeight) < 48) {
+            faults.push(`"${control.ariaLabel}" is ${control.offsetWidth} × ${control.offsetHeight}`);
+        }
+    }
+
+    return faults;
+};
+
+test.each([
+    [192, 1],
+    [192, 1.24],
+    [233, 1],
+    [233, 1.24],
+])(
+    'nothing is clipped or too small at %i dp and font scale %d',
+    async (size, fontScale) => {
+        const watch = await open({size, fontScale});
+        let count = 0;
+
+        const check = async (name) => {
+            await eventually(async () => expect({name, faults: await watch.frame.evaluate(findFaults)}).toEqual({name, faults: []}), 5000).finally(() =>
+                watch.screenshot(path.join(BUILD, 'screens', `${size}-${fontScale}`, `${String(++count).padStart(2, '0')}-${name}.png`)),
+            );
+        };
+
+        await check('empty');
+        await watch.startShell();
+        await watch.run('ls /data/data/*/files/usr; echo a line that is long enough to wrap');
+        await watch.shows(/wrap\n\$$/);
+        await check('terminal');
+        await watch.openRing();
+        await check('ring');
+        await watch.tap('Ctrl');
+        await check('letters');
+        await watch.tap('Ctrl');
+        await watch.tap('Voice input');
+        await watch.page.fill('#speech-text', 'Git status.');
+        await watch.press('Done');
+        await watch.see('Transcript');
+        await check('voice');
+        await watch.press('Deny microphone');
+        await watch.tap('Speak again');
+        await watch.see('Open settings');
+        await check('voice-denied');
+        await watch.press('Back');
+        await watch.run('exit 130');
+        await watch.see('Restart');
+        await check('exited');
+        await watch.tap('Close');
+        await watch.startShell();
+        await watch.press('Back');
+        await watch.reach(/^Shell 2/);
+        await check('sessions');
+        await watch.hold(/^Shell 2/);
+        await check('actions');
+        await watch.tap('Rename');
+        await check('rename');
+        await watch.press('Back');
+        await watch.tap('Snippets');
+        await watch.see('Add');
+        await check('snippets-empty');
+        await watch.tap('Add');
+        await watch.tap('Save');
+        await watch.see('Enter a name');
+        await check('editor');
+        await watch.fill('Name', 'disk usage');
+        await watch.fill('Command', 'du -sh ~');
+        await watch.press('Back');
+        await check('discard');
+        await watch.tap('Keep editing');
+        await watch.tap('Save');
+        await watch.reach('Edit disk usage');
+        await check('snippets');
+        await watch.press('Back');
+        await watch.tap('Packages');
+        await watch.tap('Available');
+        await check('packages');
+        await watch.tap(/^curl/);
+        await watch.reach('Install');
+        await check('package');
+        await watch.press('Complication');
+        await watch.tap('Settings');
+        await check('settings');
+        await watch.tap('Light');
+        await check('light');
+        await watch.tap('High contrast');
+        await watch.reach('Keep sessions running with screen off');
+        await check('contrast');
+        await watch.tap('Dark');
+        await watch.tap('Reset environment');
+        await check('reset');
+        await watch.killAndReopen();
+        await watch.tap(/^Shell 2/);
+        await watch.see('Session was stopped by the system');
+        await check('stopped');
+    },
+    180000,
+);

@@ -1,0 +1,160 @@
+import {eventually, watchesForTests} from './support/watch.js';
+
+const open = watchesForTests();
+
+/** Opens a watch whose shell records every byte that reaches it, after printing `setup`. */
+const openRecorder = async (setup = '', options = {}) => {
+    const watch = await open({shell: true, ...options});
+
+    await watch.run(`clear; printf '${setup}'; stty raw -echo; echo recording; cat > keys`);
+    await watch.shows('recording');
+
+    const received = (expected) => eventually(() => expect(watch.readHome('keys')).toBe(expected));
+
+    return {watch, received};
+};
+
+test('each character arrives once, however the keyboard hands it over', async () => {
+    const {watch, received} = await openRecorder();
+
+    await watch.openKeyboard();
+    await watch.page.keyboard.press('Backspace');
+    await watch.page.keyboard.type('teh');
+    await watch.control('Terminal input').fill('the ');
+    await watch.page.keyboard.insertText('“a” — 😀');
+    await watch.page.keyboard.press('Backspace');
+    await watch.page.keyboard.press('Enter');
+    await received('\x7fteh\x7f\x7fhe "a" -- 😀\x7f\r');
+
+    expect(await watch.control('Terminal input').count()).toBe(0);
+});
+
+test('the field is masked at a password prompt, and only there', async () => {
+    const watch = await open({shell: true});
+
+    await watch.openKeyboard();
+
+    expect(await watch.control('Terminal input').getAttribute('type')).not.toBe('password');
+
+    await watch.page.keyboard.insertText('clear; read -s -p Password: word; echo got $word');
+    await watch.page.keyboard.press('Enter');
+    await watch.shows('Password:');
+    await watch.openKeyboard();
+    await eventually(async () => expect(await watch.control('Terminal input').getAttribute('type')).toBe('password'));
+    await watch.page.keyboard.type('hush\n');
+    await watch.shows(/got hush/);
+});
+
+test("a Bluetooth keyboard works in full, and follows the terminal's modes", async () => {
+    const {watch, received} = await openRecorder(String.raw`\e[?1h`);
+
+    for (const key of ['a', 'Shift+B', 'Control+c', 'Alt+x', 'Escape', 'F5', 'ArrowUp', 'Control+ArrowLeft', 'Shift+Tab', 'Enter']) {
+        await watch.page.keyboard.press(key);
+    }
+
+    await received('aB\x03\x1bx\x1b\x1b[15~\x1bOA\x1b[1;5D\x1b[Z\r');
+});
+
+test('the ring sends its keys with haptics, and Ctrl lasts for one key from any source', async () => {
+    const {watch, received} = await openRecorder();
+
+    await watch.tap('Show keys');
+
+    for (const key of ['Esc', 'Tab', 'Up', 'Down', 'Right', 'Left', 'Enter', 'Backspace', 'Ctrl', 'More letters', 'K', 'Ctrl']) {
+        await watch.tap(key);
+    }
+
+    await watch.crown(100);
+    await watch.tap('W');
+    await watch.tap('Ctrl');
+    await watch.openKeyboard();
+    await watch.page.keyboard.type('gg');
+    await received('\x1b\t\x1b[A\x1b[B\x1b[C\x1b[D\r\x7f\x0b\x17\x07g');
+
+    expect(await watch.panel('vibrations')).toBe('14 key, 0 bell');
+});
+
+test('an arrow repeats while it is held, silently when haptics are off', async () => {
+    const {watch} = await openRecorder('', {stored: {settings: {haptics: false}}});
+
+    await watch.openRing();
+    await watch.control('Left').hover();
+    await watch.page.mouse.down();
+    await eventually(() => expect(watch.readHome('keys')).toMatch(/^(\x1b\[D){4,}$/));
+    await watch.page.mouse.up();
+    await watch.tap('Tab');
+    await watch.tap('Tab');
+    await eventually(() => expect(watch.readHome('keys')).toMatch(/\t\t$/));
+
+    expect(await watch.panel('vibrations')).toBe('0 key, 0 bell');
+});
+
+test('a swipe from the left edge closes the ring, then the terminal, and types nothing', async () => {
+    const {watch, received} = await openRecorder();
+
+    await watch.openRing();
+    await watch.swipe([0.1, 0.68], [0.7, 0.68]);
+    await watch.control('Show keys').waitFor();
+    await watch.swipe([0.05, 0.5], [0.7, 0.5]);
+    await watch.tap(/^Shell 1, running/);
+    await watch.shows('recording');
+    await watch.page.keyboard.press('z');
+    await received('z');
+});
+
+test('on the alternate screen the crown sends arrows, and a long press is a click for a program that asks', async () => {
+    const {watch, received} = await openRecorder(String.raw`\e[?1049h\e[?1000h\e[?1006h`);
+
+    await watch.crown(-34);
+    await received('\x1b[A\x1b[A');
+    await watch.emit('rotary', {units: 1, dp: 64, detented: true});
+    await watch.grid.click({position: {x: 15, y: 30}, delay: 900});
+    await received('\x1b[A\x1b[A\x1b[B\x1b[<0;3;3M\x1b[<0;3;3m');
+});
+
+test('with taps, the crown and the field alone: vi, less, history, completion and stopping yes', async () => {
+    const watch = await open({shell: true});
+
+    const keys = async (...labels) => {
+        await watch.tap('Show keys');
+
+        for (const label of labels) {
+            await watch.tap(label);
+        }
+
+        await watch.press('Back');
+    };
+
+    const type = async (text) => {
+        await watch.openKeyboard();
+        await watch.page.keyboard.insertText(text);
+        await watch.press('Back');
+    };
+
+    await watch.run('vi notes.txt');
+    await watch.shows('~');
+    await type('ifrom the wrist');
+    await keys('Esc');
+    await watch.run(':wq');
+    await watch.prompt();
+
+    expect(watch.readHome('notes.txt')).toBe('from the wrist\n');
+
+    await type('cat no');
+    await keys('Tab', 'Enter');
+    await watch.shows(/cat notes.txt\nfrom the wrist\n\$$/);
+    await keys('Up', 'Enter');
+    await watch.shows(/from the wrist\n.*\nfrom the wrist\n\$$/);
+
+    await watch.run('seq 100 | less');
+    await watch.shows(/^1\n2\n/);
+    await watch.crown(50);
+    await watch.shows(/^4\n5\n/);
+    await type('q');
+    await watch.prompt();
+
+    await watch.run('yes');
+    await watch.shows(/^y\ny\n/);
+    await keys('Ctrl', 'C');
+    await watch.prompt();
+});
