@@ -15,6 +15,8 @@ const initialState = {
     /** The latest install job of each package. */
     jobs: [],
     working: false,
+    /** The package whose detail screen is on top. */
+    inDetail: null,
 };
 
 /** Made by the first prepareEnvironment, once the device is known. */
@@ -88,9 +90,14 @@ export const watchIndex = () => (dispatch) => {
 };
 
 /** Installs, updates or mends a package. */
-export const installPackage = createAnnouncedThunk('packages/installPackage', async (name) =>
-    withKept(`Installed ${name}`, (await manager.install([name])).kept),
-);
+export const installPackage = createAsyncThunk('packages/installPackage', async (name, {dispatch, getState}) => {
+    const {kept = [], error} = await manager.install([name]).catch((cause) => ({error: explain(cause)}));
+
+    // The package's own screen shows the outcome, and a notice would cover it.
+    if (getState().packages.inDetail !== name || kept.length > 0) {
+        dispatch(showNotice(error ? `${name}: ${error}` : withKept(`Installed ${name}`, kept)));
+    }
+});
 
 export const removePackage = createAnnouncedThunk('packages/removePackage', async ({name, force}) =>
     withKept(`Removed ${name}`, await manager.remove([name], {force})),
@@ -124,6 +131,9 @@ const packagesSlice = createSlice({
         jobChanged: (state, action) => {
             state.jobs = [...state.jobs.filter((job) => job.packageName !== action.payload.packageName), action.payload];
         },
+        detailOpened: (state, action) => {
+            state.inDetail = action.payload;
+        },
         workingChanged: (state, action) => {
             state.working = action.payload;
         },
@@ -146,6 +156,8 @@ const packagesSlice = createSlice({
             .addCase(resetEnvironment.rejected, setStatus('failed'));
     },
 });
+
+export const {detailOpened} = packagesSlice.actions;
 
 export const selectEnvironment = (state) => state.packages.environment;
 

@@ -1,9 +1,10 @@
-import React from 'react';
+import React, {useCallback} from 'react';
 import {Text, View} from 'react-native';
+import {useFocusEffect} from '@react-navigation/native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTheme} from '../../hooks/useTheme.js';
 import {formatSize, isActive, STATE_LABELS} from '../../lib/packages/index.js';
-import {installPackage, selectEntries, selectJob} from '../../reducers/packages.js';
+import {detailOpened, installPackage, selectEntries, selectJob} from '../../reducers/packages.js';
 import {ActionButton} from '../ActionButton/ActionButton.js';
 import {CurvedList} from '../CurvedList/CurvedList.js';
 import {InstallStatus} from '../InstallStatus/InstallStatus.js';
@@ -43,6 +44,14 @@ export const PackageDetailScreen = ({navigation, route}) => {
     const dispatch = useDispatch();
     const entry = useSelector((state) => selectEntries(state).find((candidate) => candidate.name === name));
     const job = useSelector((state) => selectJob(state, name));
+
+    useFocusEffect(
+        useCallback(() => {
+            dispatch(detailOpened(name));
+
+            return () => dispatch(detailOpened(null));
+        }, [dispatch, name]),
+    );
 
     if (removing) {
         return <RemoveConfirmation name={name} onClose={navigation.goBack} />;

@@ -1,7 +1,5 @@
 import React, {useEffect, useState} from 'react';
-import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {useTheme} from '../../hooks/useTheme.js';
 import {searchPackages} from '../../lib/packages/index.js';
 import {installPackage, selectCatalog, selectEntries, refreshIndex, watchIndex} from '../../reducers/packages.js';
 import {ActionButton} from '../ActionButton/ActionButton.js';
@@ -11,11 +9,11 @@ import {IndexStatus} from '../IndexStatus/IndexStatus.js';
 import {Note} from '../Note/Note.js';
 import {PackageRow} from '../PackageRow/PackageRow.js';
 import {SectionTitle} from '../SectionTitle/SectionTitle.js';
+import {TabRow} from '../TabRow/TabRow.js';
 
 const TABS = ['Installed', 'Available'];
 
 export const PackagesScreen = ({navigation}) => {
-    const {styles} = useTheme();
     const dispatch = useDispatch();
     const entries = useSelector(selectEntries);
     const {fetchedAt, refreshing, unusable} = useSelector(selectCatalog);
@@ -35,19 +33,7 @@ export const PackagesScreen = ({navigation}) => {
     return (
         <CurvedList>
             <SectionTitle text="Packages" />
-            <View role="tablist" style={[styles.row, styles.inline]}>
-                {TABS.map((label) => (
-                    <ActionButton
-                        key={label}
-                        role="tab"
-                        aria-selected={label === tab}
-                        label={label}
-                        kind={label === tab ? 'primary' : 'plain'}
-                        shared
-                        onPress={() => setTab(label)}
-                    />
-                ))}
-            </View>
+            <TabRow labels={TABS} selected={tab} onSelect={setTab} />
             <IndexStatus />
             {!onWatch && fetchedAt && <Field label="Search" defaultValue={query} maxLength={100} returnKeyType="search" onChangeText={setQuery} />}
             {onWatch && shown.length === 0 && <Note text="Nothing installed yet. Look under Available" />}

@@ -1,7 +1,7 @@
 // Packages as people see them, on the screen and in the shell.
 import {isCurrent} from './dependencies.js';
 
-export const STATE_LABELS = {available: 'Not installed', installed: 'Installed', outdated: 'Update available', broken: 'Broken'};
+export const STATE_LABELS = {available: 'Available', installed: 'Installed', outdated: 'Update available', broken: 'Broken'};
 
 const PHASE_LABELS = {queued: 'Queued', downloading: 'Downloading', verifying: 'Verifying', extracting: 'Extracting', done: 'Done', failed: 'Failed'};
 
