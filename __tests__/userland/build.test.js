@@ -51,6 +51,14 @@ test.each(ARCHS)("%s's list has none of the calls that are known to kill an app"
     expect(allowedSyscalls(arch).filter((name) => fatal.includes(name))).toEqual([]);
 });
 
+test.each(['aarch64', 'x86_64'])('%s allows the plain form of each call that arm allows in a wide one', (arch) => {
+    const renamed = {arm_fadvise64_64: 'fadvise64', fstatat64: 'newfstatat', lstat64: 'newfstatat', stat64: 'newfstatat'};
+    const wide = allowedSyscalls('arm').filter((name) => /(32|64)$/.test(name));
+    const plainForms = (name) => [name, renamed[name], name.replace(/(_time64|32|64)$/, '')];
+
+    expect(wide.filter((name) => !plainForms(name).some((plain) => allowedSyscalls(arch).includes(plain)))).toEqual([]);
+});
+
 test('every name on the list is a system call', () => {
     expect(allowlistHeader(targetFor('x86_64'))).toMatch(/^(\s*ALLOW\(\d+\))+\s*$/);
 });

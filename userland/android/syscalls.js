@@ -28,8 +28,8 @@ const ON_32_BITS = `
     unlink utimensat_time64`;
 
 const ON_64_BITS = `
-    fadvise64 fchown fstat fstatfs getegid geteuid getgid getgroups getresgid getresuid getrlimit mmap newfstatat setresuid statfs
-    sync_file_range`;
+    fadvise64 fchown fstat fstatfs ftruncate getegid geteuid getgid getgroups getresgid getresuid getrlimit mmap newfstatat setresuid
+    statfs sync_file_range`;
 
 const OUTSIDE_AARCH64 = 'getdents open readlink vfork';
 

@@ -4,21 +4,13 @@ import {mkdtempSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {createCore} from '../../../preview/host/core.js';
-import {ensureSystemPackages, findProgram} from '../../../scripts/system.js';
-import {buildUserland} from '../../../userland/build.js';
+import {findProgram} from '../../../scripts/system.js';
 import {Watch} from '../../../userland/sandbox/Watch.js';
 import {baseFolder, FILES, REPOSITORY} from '../../../userland/targets.js';
 
 const LOADER = '/data/app/libwristld.so';
 
 const MAX_BYTES = 1e8;
-
-/** Builds what these tests need, which takes minutes the first time. */
-export const prepareUserlandTests = () => {
-    ensureSystemPackages({bubblewrap: 'bwrap'});
-
-    return buildUserland({archs: ['x86_64'], packages: ['curl']});
-};
 
 /** Resolves to {watch, close}, with the base and the given packages (PackageMeta) installed. */
 export const openDesktopWatch = async (packages = []) => {
