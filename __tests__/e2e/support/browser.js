@@ -10,4 +10,4 @@ export const ensureBrowser = () => {
     return process.env.CHROMIUM ?? findProgram('chromium');
 };
 
-export const launchBrowser = () => chromium.launch({executablePath: ensureBrowser(), args: FLAGS});
+export const launchBrowser = (flags = []) => chromium.launch({executablePath: ensureBrowser(), args: [...FLAGS, ...flags]});

@@ -51,7 +51,7 @@ export class Watch {
             writeFileSync(path.join(watch.storage, `${key}.json`), typeof value === 'string' ? value : JSON.stringify(value));
         }
 
-        watch.browser = await launchBrowser();
+        watch.browser = await launchBrowser(options.browserFlags);
         watch.page = await watch.browser.newPage({viewport: {width: 760, height: 460}, deviceScaleFactor: DENSITY});
         watch.page.setDefaultTimeout(PATIENCE);
         watch.page.on('pageerror', (error) => watch.errors.push(error.stack));
