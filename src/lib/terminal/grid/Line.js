@@ -1,5 +1,5 @@
 import {MAX_SIZE} from '../limits.js';
-import {INK_PLANE, PAPER_PLANE, Pen, PLANE_COUNT, UNDERLINE_PLANE} from './style.js';
+import {DEFAULT_PEN, INK_PLANE, PAPER_PLANE, Pen, PLANE_COUNT, UNDERLINE_PLANE} from './style.js';
 
 // Control characters are never printed, so two of them are free to stand for what one UTF-16 unit cannot say.
 
@@ -52,7 +52,7 @@ export class Line {
         }
     }
 
-    /** Puts `cells`, one unit a column, at column x. With no pen, the columns keep their styles. */
+    /** Puts `cells`, one unit a column, at column x. */
     write(x, cells, pen) {
         const text = this.text;
         const length = text.length;
@@ -75,39 +75,35 @@ export class Line {
 
         this.stamp = 0;
 
-        if (pen !== null) {
-            const planes = x < length ? pen.planes | this.planes : pen.planes;
-
-            if (planes !== 0) {
-                this.paint(x, end, pen, planes);
-            }
+        if ((pen.ink | pen.paper | pen.underline) !== 0 || (x < length && this.planes !== 0)) {
+            this.paint(x, end, pen);
         }
     }
 
-    /** Gives columns [from, to) the pen's words in the named planes. */
-    paint(from, to, pen, planes) {
-        const styles = (planes & ~this.planes) === 0 ? this.styles : this.addPlanes(planes);
+    /** Gives columns [from, to) the pen's style. */
+    paint(from, to, pen) {
+        const {ink, paper, underline} = pen;
+        const planes = this.planes | (ink === 0 ? 0 : INK_PLANE) | (paper === 0 ? 0 : PAPER_PLANE) | (underline === 0 ? 0 : UNDERLINE_PLANE);
+        const styles = planes === this.planes ? this.styles : this.addPlanes(planes);
         const cols = this.cols;
 
         // A call to fill costs as much as six stores, and pictures change colour at every cell.
-        if (to - from === 1) {
-            styles[from] = pen.ink;
-            styles[cols + from] = pen.paper;
-            styles[2 * cols + from] = pen.underline;
+        if (to - from === 1 && planes === INK_PLANE) {
+            styles[from] = ink;
 
             return;
         }
 
         if ((planes & INK_PLANE) !== 0) {
-            styles.fill(pen.ink, from, to);
+            styles.fill(ink, from, to);
         }
 
         if ((planes & PAPER_PLANE) !== 0) {
-            styles.fill(pen.paper, cols + from, cols + to);
+            styles.fill(paper, cols + from, cols + to);
         }
 
         if ((planes & UNDERLINE_PLANE) !== 0) {
-            styles.fill(pen.underline, 2 * cols + from, 2 * cols + to);
+            styles.fill(underline, 2 * cols + from, 2 * cols + to);
         }
     }
 
@@ -139,7 +135,7 @@ export class Line {
         }
 
         if (this.planes !== 0) {
-            this.paint(from, text.length, eraser, this.planes);
+            this.paint(from, text.length, eraser);
         }
 
         this.text = text[from] === TAIL ? text.slice(0, from - 1) + ' ' : text.slice(0, from);
@@ -162,27 +158,21 @@ export class Line {
                 cells = cells.slice(0, -1) + ' ';
             }
 
-            this.copyStyles(x, source, from, from + count);
+            const {planes, styles} = source;
+            const saved = source === this && planes !== 0 ? styles.slice() : styles;
+
+            this.write(x, cells, DEFAULT_PEN);
             source.clusters?.slice(from, from + count).forEach((cluster, i) => this.setCluster(x + i, cluster));
-            this.write(x, cells, null);
+
+            for (let plane = 0; planes >> plane !== 0; plane++) {
+                const start = plane * source.cols + from;
+
+                this.addPlanes(planes).set(saved.subarray(start, start + count), plane * this.cols + x);
+            }
         }
 
         if (count < to - from) {
             this.erase(x + count, x + to - from, 0);
-        }
-    }
-
-    copyStyles(x, source, from, to) {
-        const planes = this.planes | source.planes;
-
-        for (let plane = 0; planes >> plane !== 0; plane++) {
-            const start = plane * this.cols + x;
-
-            if ((source.planes & (1 << plane)) !== 0) {
-                this.addPlanes(1 << plane).set(source.styles.subarray(plane * source.cols + from, plane * source.cols + to), start);
-            } else if ((this.planes & (1 << plane)) !== 0) {
-                this.styles.fill(0, start, start + to - from);
-            }
         }
     }
 
@@ -202,7 +192,7 @@ export class Line {
     /** Makes the blanks up to column `end` part of the text, so that they can be styled or wrapped. */
     extend(end) {
         if (end > this.text.length) {
-            this.write(end, '', null);
+            this.write(end, '', DEFAULT_PEN);
         }
     }
 

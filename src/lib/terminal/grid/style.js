@@ -46,7 +46,10 @@ export class Pen {
         this.ink = ink;
         this.paper = paper;
         this.underline = underline;
-        this.planes = (ink === 0 ? 0 : INK_PLANE) | (paper === 0 ? 0 : PAPER_PLANE) | (underline === 0 ? 0 : UNDERLINE_PLANE);
+    }
+
+    isDefault() {
+        return (this.ink | this.paper | this.underline) === 0;
     }
 
     copy(other) {
@@ -55,6 +58,8 @@ export class Pen {
         return this;
     }
 }
+
+export const DEFAULT_PEN = new Pen();
 
 export const toHex = (rgb) => `#${(rgb | RGB).toString(16).slice(1)}`;
 

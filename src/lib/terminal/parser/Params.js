@@ -1,6 +1,6 @@
-import {MAX_PARAMS} from '../limits.js';
+import {MAX_PARAM_VALUE, MAX_PARAMS} from '../limits.js';
 
-/** The numbers of a control sequence. One that was left out reads as 0. The parser reuses a single instance. */
+/** The numbers of a control sequence. One that was left out reads as 0. It is reused, so a handler must not keep it. */
 export class Params {
     constructor() {
         this.values = new Int32Array(MAX_PARAMS);
@@ -8,6 +8,18 @@ export class Params {
 
         // Bit i is set if a colon follows value i, making the next value a sub-parameter.
         this.colons = 0;
+    }
+
+    clear() {
+        this.length = 0;
+        this.colons = 0;
+    }
+
+    add(value, beforeColon) {
+        if (this.length < MAX_PARAMS) {
+            this.colons |= beforeColon ? 1 << this.length : 0;
+            this.values[this.length++] = value < 0 ? 0 : value > MAX_PARAM_VALUE ? MAX_PARAM_VALUE : value;
+        }
     }
 
     get(index) {

@@ -26,6 +26,9 @@ export class Screen {
         // Set once the last column is written. The wrap waits for the next character.
         this.pendingWrap = false;
 
+        // The column where printing left the cursor. REP does nothing once the cursor has moved from it.
+        this.printedTo = -1;
+
         this.pen = new Pen();
         this.modes = {...DEFAULT_MODES};
         this.colors = new Colors(palette);
@@ -54,9 +57,6 @@ export class Screen {
         this.changesWholeRectangle = false;
         this.colors.resetWhere(() => true);
 
-        // Whether SPA has been used, so that erasing must look for guarded cells.
-        this.guarded = false;
-
         Object.assign(this.modes, DEFAULT_MODES);
         this.softReset();
         this.moveTo(0, 0);
@@ -69,6 +69,9 @@ export class Screen {
         this.charsets = new Charsets();
         this.cursorShape = 'block';
         this.grid.savedCursor = null;
+
+        // Whether SPA has been used, so that erasing must look for guarded cells.
+        this.guarded = false;
     }
 
     resetMargins() {
@@ -212,8 +215,12 @@ export class Screen {
         }
     }
 
-    /** Moves what is inside the margins, from column x on, right by `count`, or left if it is negative. */
+    /** Moves what is inside the margins, from column x on, right by `count`, or left if it is negative. The cursor must be inside too. */
     shiftColumns(x, count) {
+        if (!this.inMargins()) {
+            return;
+        }
+
         for (let y = this.top; y <= this.bottom; y++) {
             this.grid.line(y).shift(x, this.right + 1, count, this.background());
         }

@@ -48,7 +48,7 @@ const put = (screen, cells, limit) => {
 
     line.write(screen.x, cells, screen.pen);
     screen.pendingWrap = end > limit;
-    screen.x = end > limit ? limit : end;
+    screen.x = screen.printedTo = end > limit ? limit : end;
 };
 
 const printAcrossRows = (screen, cells) => {
@@ -83,7 +83,7 @@ export const printCells = (screen, text) => {
         const grid = screen.grid;
 
         grid.lines[(grid.start + screen.y) % grid.rows].write(x, cells, screen.pen);
-        screen.x = end;
+        screen.x = screen.printedTo = end;
     } else {
         printAcrossRows(screen, cells);
     }

@@ -4,18 +4,22 @@ import {eastAsianWidth} from 'get-east-asian-width';
 // and the Hangul vowels and finals that join the syllable before them.
 const ZERO_WIDTH = /(?!\u00ad)[\p{Mn}\p{Me}\p{Cf}\u1160-\u11ff\ud7b0-\ud7ff]/u;
 
+const REMEMBERED = 0x20000;
+
 /** Each width plus one, for the first two planes. Zero means that it has not been looked up yet. */
-export const knownWidths = new Uint8Array(0x20000);
+export const knownWidths = new Uint8Array(REMEMBERED);
 
 /** The columns that a code point takes: 0, 1 or 2. */
 export const widthOf = (codePoint) => {
-    if (codePoint < knownWidths.length && knownWidths[codePoint] !== 0) {
-        return knownWidths[codePoint] - 1;
+    const known = codePoint < REMEMBERED ? knownWidths[codePoint] : 0;
+
+    if (known !== 0) {
+        return known - 1;
     }
 
     const width = ZERO_WIDTH.test(String.fromCodePoint(codePoint)) ? 0 : eastAsianWidth(codePoint);
 
-    if (codePoint < knownWidths.length) {
+    if (codePoint < REMEMBERED) {
         knownWidths[codePoint] = width + 1;
     }
 

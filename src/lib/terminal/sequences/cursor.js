@@ -74,8 +74,10 @@ const CHT = (screen, params) => {
     screen.x = screen.tabs.seek(screen.x, params.count(0), screen.rightLimit());
 };
 
-/** Cursor backward tabulation. */
-const CBT = (screen, params) => screen.moveTo(screen.tabs.seek(screen.x, params.count(0), Math.min(screen.x, screen.page().left)), screen.y);
+/** Cursor backward tabulation. As in xterm, no kind of tab cancels a pending wrap. */
+const CBT = (screen, params) => {
+    screen.x = screen.tabs.seek(screen.x, params.count(0), Math.min(screen.x, screen.page().left));
+};
 
 /** Horizontal tab set. */
 const HTS = (screen) => screen.tabs.set(screen.x);

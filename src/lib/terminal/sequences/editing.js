@@ -104,23 +104,17 @@ const IL = (screen, params) => shiftLines(screen, -params.count(0));
 /** Delete lines. */
 const DL = (screen, params) => shiftLines(screen, params.count(0));
 
-const shiftColumns = (screen, x, count) => {
-    if (screen.inMargins()) {
-        screen.shiftColumns(x, count);
-    }
-};
-
 /** Insert columns. */
-const DECIC = (screen, params) => shiftColumns(screen, screen.x, params.count(0));
+const DECIC = (screen, params) => screen.shiftColumns(screen.x, params.count(0));
 
 /** Delete columns. */
-const DECDC = (screen, params) => shiftColumns(screen, screen.x, -params.count(0));
+const DECDC = (screen, params) => screen.shiftColumns(screen.x, -params.count(0));
 
 /** Scroll left. */
-const SL = (screen, params) => shiftColumns(screen, screen.left, -params.count(0));
+const SL = (screen, params) => screen.shiftColumns(screen.left, -params.count(0));
 
 /** Scroll right. */
-const SR = (screen, params) => shiftColumns(screen, screen.left, params.count(0));
+const SR = (screen, params) => screen.shiftColumns(screen.left, params.count(0));
 
 /** Scroll up. */
 const SU = (screen, params) => screen.scroll(screen.top, params.count(0), true);
@@ -132,11 +126,11 @@ const SD = (screen, params) => {
     }
 };
 
-/** Repeat the character before the cursor, for a screenful at most. */
+/** Repeat the character just printed, for a screenful at most. */
 const REP = (screen, params) => {
     const x = previousColumn(screen);
 
-    if (x === -1) {
+    if (x === -1 || screen.x !== screen.printedTo) {
         return;
     }
 

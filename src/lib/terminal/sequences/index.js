@@ -7,6 +7,7 @@ import * as modes from './modes.js';
 import * as osc from './osc.js';
 import * as rectangles from './rectangles.js';
 import * as rendition from './rendition.js';
+import {RenditionCache} from './RenditionCache.js';
 import * as reports from './reports.js';
 
 const GROUPS = [controls, cursor, editing, modes, osc, rectangles, rendition, reports];
@@ -15,11 +16,19 @@ const gather = (kind) => new Map(GROUPS.flatMap((group) => Object.entries(group[
 
 const ignore = () => {};
 
+const sequences = gather('sequences');
+
+const byCode = (length, find) => Array.from({length}, (_, code) => find(String.fromCharCode(code)) ?? ignore);
+
 export const handlers = {
     printCells,
     printText,
-    controls: Array.from({length: 0x20}, (_, code) => controls.controls[String.fromCharCode(code)] ?? ignore),
+    newLine: controls.CRLF,
+    controls: byCode(0x20, (char) => controls.controls[char]),
     escapes: gather('escapes'),
-    sequences: gather('sequences'),
+    sequences,
+    byFinal: byCode(0x7f, (final) => sequences.get(final)),
+    privateByFinal: byCode(0x7f, (final) => sequences.get(`?${final}`)),
     strings: gather('strings'),
+    renditions: new RenditionCache(),
 };

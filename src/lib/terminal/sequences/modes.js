@@ -29,7 +29,10 @@ const showAlternate = (screen, on) => {
     }
 };
 
-const clearScreen = (screen) => screen.grid.clear(0, screen.rows, screen.background());
+const clearScreen = (screen) => {
+    screen.grid.clear(0, screen.rows, screen.background());
+    screen.pendingWrap = false;
+};
 
 const clearAlternateOnLeaving = (screen, on) => {
     if (!on && isAlternate(screen)) {

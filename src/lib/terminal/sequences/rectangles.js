@@ -1,5 +1,5 @@
 // The VT420's operations on rectangles. They ignore the margins, except that origin mode counts from them.
-import {BLINK, BOLD, COLOR, DEC_PROTECTED, FLAG_SHIFT, HIDDEN, INK_PLANE, INVERSE, Pen} from '../grid/style.js';
+import {BLINK, BOLD, COLOR, DEC_PROTECTED, DEFAULT_PEN, FLAG_SHIFT, HIDDEN, INVERSE, Pen} from '../grid/style.js';
 import {eraseCells} from './editing.js';
 
 /** Reads top, left, bottom and right from params[first] on. In the result, `bottom` and `right` are exclusive. */
@@ -90,7 +90,7 @@ const changeAttributes = (screen, params, clear, flip) => {
             const plain = (clear[2] | flip[2]) !== 0 && underline > COLOR ? (underline & COLOR) | UNDERLINE : underline;
 
             pen.set((ink & ~clear[0]) ^ flip[0], (paper & ~clear[1]) ^ flip[1], (plain & ~clear[2]) ^ flip[2]);
-            line.paint(x, x + 1, pen, pen.planes | INK_PLANE);
+            line.paint(x, x + 1, pen);
         }
     }
 };
@@ -153,7 +153,7 @@ const DECALN = (screen) => {
     screen.resetMargins();
     screen.moveTo(0, 0);
     screen.grid.clear(0, screen.rows, 0);
-    screen.grid.lines.forEach((line) => line.write(0, 'E'.repeat(screen.cols), null));
+    screen.grid.lines.forEach((line) => line.write(0, 'E'.repeat(screen.cols), DEFAULT_PEN));
 };
 
 export const escapes = {'#8': DECALN};

@@ -64,7 +64,7 @@ const readColor = (values, from, to) => {
     return -1;
 };
 
-const SGR = (screen, params) => {
+export const SGR = (screen, params) => {
     const {values, length, colons} = params;
     const pen = screen.pen;
     let {ink, paper, underline} = pen;
@@ -76,8 +76,10 @@ const SGR = (screen, params) => {
         let bits = 0;
 
         // Sub-parameters belong to the number before them.
-        while (colons !== 0 && next < length && ((colons >> (next - 1)) & 1) !== 0) {
-            next++;
+        if (colons !== 0) {
+            while (next < length && ((colons >> (next - 1)) & 1) !== 0) {
+                next++;
+            }
         }
 
         if (number === 0) {
@@ -115,7 +117,9 @@ const SGR = (screen, params) => {
         }
     }
 
-    pen.set(ink, paper, underline);
+    pen.ink = ink;
+    pen.paper = paper;
+    pen.underline = underline;
 };
 
 const describeColor = (word, number) => {

@@ -35,7 +35,7 @@ const findStyleChange = ({styles, planes, cols}, x, limit) => {
 const visibleLength = (line) => {
     let length = line.text.length;
 
-    while (length > 0 && line.text[length - 1] === ' ' && line.styleAt(length - 1, pen).planes === 0) {
+    while (length > 0 && line.text[length - 1] === ' ' && line.styleAt(length - 1, pen).isDefault()) {
         length--;
     }
 
