@@ -1,5 +1,6 @@
 import http from 'node:http';
 import {once} from 'node:events';
+import {ARCH} from '../../preview/mount.js';
 import {currentIndex} from '../../userland/repository/index.js';
 import {withDependencies} from '../../userland/recipes/index.js';
 import {BASE_CHECKS} from '../../userland/sandbox/checks/base.js';
@@ -12,7 +13,7 @@ let desktop;
 beforeAll(async () => {
     const names = withDependencies(['curl']);
 
-    desktop = await openDesktopWatch(currentIndex(REPOSITORY).packages.filter(({name, arch}) => arch === 'x86_64' && names.includes(name)));
+    desktop = await openDesktopWatch(currentIndex(REPOSITORY).packages.filter(({name, arch}) => arch === ARCH && names.includes(name)));
 });
 
 afterEach(() => desktop.watch.killAll());

@@ -1,5 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import {ARCH} from '../../preview/mount.js';
 import {SetupError} from '../../scripts/system.js';
 import {allowedSyscalls, allowlistHeader} from '../../userland/android/syscalls.js';
 import {buildUserland} from '../../userland/build.js';
@@ -27,7 +28,7 @@ test('dependencies come first, once each', () => {
 });
 
 test('the repository holds each archive with its hash, its licence and its source', () => {
-    const published = currentIndex(REPOSITORY).packages.filter(({name, arch}) => arch === 'x86_64' && withDependencies(['curl']).includes(name));
+    const published = currentIndex(REPOSITORY).packages.filter(({name, arch}) => arch === ARCH && withDependencies(['curl']).includes(name));
 
     expect(published).toHaveLength(5);
 
@@ -42,7 +43,7 @@ test('the repository holds each archive with its hash, its licence and its sourc
 });
 
 test('the loader needs nothing, and is aligned for 16 KB pages', () => {
-    expect(describeElf(path.join(baseFolder('x86_64'), 'loader'))).toEqual({libraries: [], interpreter: null, alignment: 16384, writesToCode: false});
+    expect(describeElf(path.join(baseFolder(ARCH), 'loader'))).toEqual({libraries: [], interpreter: null, alignment: 16384, writesToCode: false});
 });
 
 test.each(ARCHS)("%s's list has none of the calls that are known to kill an app", (arch) => {
@@ -60,5 +61,5 @@ test.each(['aarch64', 'x86_64'])('%s allows the plain form of each call that arm
 });
 
 test('every name on the list is a system call', () => {
-    expect(allowlistHeader(targetFor('x86_64'))).toMatch(/^(\s*ALLOW\(\d+\))+\s*$/);
+    expect(allowlistHeader(targetFor(ARCH))).toMatch(/^(\s*ALLOW\(\d+\))+\s*$/);
 });

@@ -2,6 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {linkSync, mkdirSync, mkdtempSync, rmSync, symlinkSync, utimesSync, writeFileSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import {ARCH} from '../../preview/mount.js';
 import {pack} from '../../userland/builder/pack.js';
 import {PREFIX, targetFor, USERLAND_CACHE} from '../../userland/targets.js';
 
@@ -10,7 +11,7 @@ jest.mock('../../scripts/paths.cjs', () => ({
     CACHE: require('node:fs').mkdtempSync(`${require('node:os').tmpdir()}/cache-`),
 }));
 
-const target = targetFor('x86_64');
+const target = targetFor(ARCH);
 
 const GOOD_LINKING = ['-nostdlib', `-Wl,-z,max-page-size=${target.pageSize}`];
 
@@ -66,7 +67,7 @@ test.each([
     ['a link that leaves the prefix', (at) => symlinkSync('/etc', at('bin/a')), 'bin/a links outside its package'],
     ['a link to nothing', (at) => symlinkSync('b', at('bin/a')), 'bin/a links outside its package'],
     ['a path of this machine', (at) => writeFileSync(at('bin/a'), `-I${USERLAND_CACHE}/include`), 'bin/a holds a path of the build machine'],
-    ["glibc's loader", (at) => compile(at('bin/a'), 'void _start(void) {}', '-pie'), 'bin/a asks for the loader /lib64/ld-linux'],
+    ["glibc's loader", (at) => compile(at('bin/a'), 'void _start(void) {}', '-pie'), 'bin/a asks for the loader /lib'],
     ['small pages', (at) => compile(at('lib/a.so'), 'int a;', '-shared', '-Wl,-z,max-page-size=4096'), 'lib/a.so is not aligned'],
 ])('refuses %s', async (name, fill, message) => {
     await expect(packed(fill)).rejects.toThrow(message);

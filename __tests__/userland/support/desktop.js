@@ -1,9 +1,10 @@
-// The x86_64 userland on this computer, with nothing of the host around it. The QEMU sandbox adds Android's rules.
+// The userland on this computer, with nothing of the host around it. The QEMU sandbox adds Android's rules.
 import {EventEmitter} from 'node:events';
 import {mkdtempSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {createCore} from '../../../preview/host/core.js';
+import {ARCH} from '../../../preview/mount.js';
 import {findProgram} from '../../../scripts/system.js';
 import {Watch} from '../../../userland/sandbox/Watch.js';
 import {baseFolder, FILES, REPOSITORY} from '../../../userland/targets.js';
@@ -28,8 +29,8 @@ export const openDesktopWatch = async (packages = []) => {
     };
     const {Pty, Prefix, close} = createCore((name, payload) => receivers[name]?.(payload));
 
-    const mounts = ['--bind', files, FILES, '--ro-bind', path.join(baseFolder('x86_64'), 'loader'), LOADER, '--dev', '/dev', '--proc', '/proc'];
-    const bwrap = ['bwrap', '--unshare-user', '--uid', '10456', '--gid', '10456', ...mounts];
+    const mounts = ['--bind', files, FILES, '--ro-bind', path.join(baseFolder(ARCH), 'loader'), LOADER, '--dev', '/dev', '--proc', '/proc'];
+    const bwrap = ['bwrap', '--unshare-user', '--unshare-pid', '--uid', '10456', '--gid', '10456', ...mounts];
 
     device.patienceSeconds = 45;
     device.tell = (name, ...args) => ({...Pty, ...Prefix})[name](...args);
@@ -40,7 +41,7 @@ export const openDesktopWatch = async (packages = []) => {
         await Prefix.makeDirectory(inFiles(folder));
     }
 
-    for (const archive of [path.join(baseFolder('x86_64'), 'base.tar.gz'), ...packages.map((meta) => path.join(REPOSITORY, meta.path))]) {
+    for (const archive of [path.join(baseFolder(ARCH), 'base.tar.gz'), ...packages.map((meta) => path.join(REPOSITORY, meta.path))]) {
         await Prefix.move(inFiles('staging'), inFiles('usr'), await Prefix.unpack(archive, inFiles('staging'), MAX_BYTES));
         await Prefix.removeTree(inFiles('staging'));
     }
