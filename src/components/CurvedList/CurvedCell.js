@@ -9,6 +9,9 @@ const RADIUS = FACE / 2;
 
 const MIN_SCALE = 0.3;
 
+/** Most mounted rows are out of sight. Reanimated leaves a view alone while its transform is the same array. */
+const OUT_OF_SIGHT = [{translateY: 0}, {scale: MIN_SCALE}];
+
 /** The list's scroll offset, as a shared value. */
 export const ScrollOffset = createContext(null);
 
@@ -21,7 +24,11 @@ export const CurvedCell = ({children, onLayout, onFocusCapture}) => {
         const {y, width, height} = box.get();
         const {scale, shift} = fitToCircle({top: y - offset.get() - RADIUS, width, height}, RADIUS);
 
-        return {opacity: interpolate(scale, [MIN_SCALE, 0.65], [0, 1], 'clamp'), transform: [{translateY: shift}, {scale: Math.max(scale, MIN_SCALE)}]};
+        if (scale <= MIN_SCALE) {
+            return {opacity: 0, transform: OUT_OF_SIGHT};
+        }
+
+        return {opacity: interpolate(scale, [MIN_SCALE, 0.65], [0, 1], 'clamp'), transform: [{translateY: shift}, {scale}]};
     });
 
     const measure = (event) => {

@@ -11,9 +11,9 @@ const UNBOUNDED = 10000;
 export class FallbackText {
     static families = [];
     static provider = null;
+    static builder = null;
 
     paragraphs = new Map();
-    builder = null;
 
     /** `onNewFont` is called when characters that were drawn as missing can now be drawn. */
     constructor(typeface, onNewFont) {
@@ -28,6 +28,10 @@ export class FallbackText {
     static register(typeface, family) {
         FallbackText.provider.registerFont(typeface, family);
         FallbackText.families.push(family);
+
+        // A builder knows only the fonts from before it was made. Android's has no dispose, but only the preview registers a second font.
+        FallbackText.builder?.dispose();
+        FallbackText.builder = Skia.ParagraphBuilder.Make({}, FallbackText.provider);
     }
 
     /** Centres one character in `width`, on the baseline, and shrinks it if it is wider. */
@@ -48,13 +52,14 @@ export class FallbackText {
             this.clear();
         }
 
-        this.builder ??= Skia.ParagraphBuilder.Make({}, FallbackText.provider);
-        this.builder.pushStyle({...style, fontFamilies: FallbackText.families});
-        this.builder.addText(text);
+        const {builder} = FallbackText;
 
-        const paragraph = this.builder.build();
+        builder.pushStyle({...style, fontFamilies: FallbackText.families});
+        builder.addText(text);
 
-        this.builder.reset();
+        const paragraph = builder.build();
+
+        builder.reset();
         paragraph.layout(UNBOUNDED);
         this.paragraphs.set(key, {paragraph, natural: paragraph.getLongestLine(), ascent: paragraph.getLineMetrics()[0]?.baseline ?? 0});
         this.lookForFont(text.codePointAt(0));
@@ -75,9 +80,5 @@ export class FallbackText {
     clear() {
         this.paragraphs.forEach(({paragraph}) => paragraph.dispose());
         this.paragraphs.clear();
-
-        // Only the browser's builder can be disposed of. Android's is collected.
-        this.builder?.dispose?.();
-        this.builder = null;
     }
 }

@@ -2,14 +2,18 @@ import {ClipOp, Skia} from '@shopify/react-native-skia';
 import {runColors, screenColor} from './runColors.js';
 import {RunPainter} from './RunPainter.js';
 
+const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
+
 /**
  * Turns an emulator's view into Skia pictures. Each row is recorded once and kept under its stamp,
  * so a frame rebuilds only the rows that changed, however far the rest have scrolled.
+ * All rows but the cursor's are also kept as one picture, the backdrop, so a key costs the same few calls to Skia on any screen.
  */
 export class FramePainter {
     rows = new Map();
     colorKey = null;
-    frameKey = null;
+    frameKey = [];
+    backdrop = null;
 
     /** `onStale` asks for a new frame when something other than the emulator has changed. */
     constructor(emulator, {typefaces, grid, density, onStale}) {
@@ -39,18 +43,26 @@ export class FramePainter {
         }
 
         const {first, count} = this.rowsFor(slot);
-        const stamps = Array.from({length: count}, (_, index) => emulator.rowStamp(first + index));
-        const cursor = showCursor && emulator.cursor.visible ? {...emulator.cursor, y: emulator.cursor.y + emulator.viewOffset - first} : null;
-        const frameKey = JSON.stringify([stamps, cursor, slot]);
+        const {x, y, shape, visible} = emulator.cursor;
+        const cursorY = y + emulator.viewOffset - first;
+        const cursor = showCursor && visible ? {x, shape} : null;
+        const stamps = [];
 
-        if (frameKey === this.frameKey) {
+        for (let index = 0; index < count; index++) {
+            stamps.push(emulator.rowStamp(first + index));
+        }
+
+        const frameKey = stamps.concat(cursorY, cursor?.x, cursor?.shape, slot?.top, slot?.height, slot?.scale);
+
+        if (sameItems(frameKey, this.frameKey)) {
             return null;
         }
 
         this.frameKey = frameKey;
         this.keepOnly(stamps, first);
+        this.updateBackdrop(stamps.map((stamp, index) => (index === cursorY ? null : stamp)));
 
-        return this.record((canvas) => this.compose(canvas, stamps, cursor, slot));
+        return this.record((canvas) => this.compose(canvas, {stamps, cursorY, cursor, slot}));
     }
 
     rowsFor(slot) {
@@ -93,36 +105,60 @@ export class FramePainter {
         return {runs, picture: runs.length === 0 ? null : this.record(draw)};
     }
 
-    compose(canvas, stamps, cursor, slot) {
+    /** Makes `backdrop` the screen's colour and these rows. A null stamp is a row left out. */
+    updateBackdrop(stamps) {
+        if (this.backdrop !== null && sameItems(stamps, this.backdrop.stamps)) {
+            return;
+        }
+
         const {cellHeight} = this.grid;
-        const height = stamps.length * cellHeight;
-        let at = 0;
+
+        const draw = (canvas) => {
+            let at = 0;
+
+            this.runs.fill(canvas, {...this.bounds, height: stamps.length * cellHeight}, screenColor(this.emulator));
+
+            stamps.forEach((stamp, y) => {
+                const picture = this.rows.get(stamp)?.picture;
+                const top = this.runs.snap(y * cellHeight);
+
+                if (picture) {
+                    canvas.translate(0, top - at);
+                    canvas.drawPicture(picture);
+                    at = top;
+                }
+            });
+        };
+
+        this.backdrop?.picture.dispose();
+        this.backdrop = {stamps, picture: this.record(draw)};
+    }
+
+    compose(canvas, {stamps, cursorY, cursor, slot}) {
+        const {cellHeight} = this.grid;
+        const cursorRow = this.rows.get(stamps[cursorY]);
 
         if (slot) {
-            canvas.translate((this.bounds.width * (1 - slot.scale)) / 2, this.runs.snap(slot.top + slot.height - height * slot.scale));
+            canvas.translate((this.bounds.width * (1 - slot.scale)) / 2, this.runs.snap(slot.top + slot.height - stamps.length * cellHeight * slot.scale));
             canvas.scale(slot.scale, slot.scale);
         }
 
-        this.runs.fill(canvas, {...this.bounds, height}, screenColor(this.emulator));
+        canvas.drawPicture(this.backdrop.picture);
 
-        stamps.forEach((stamp, y) => {
-            const {runs, picture} = this.rows.get(stamp);
+        // The view may be scrolled back past the cursor.
+        if (cursorRow === undefined) {
+            return;
+        }
 
-            if (picture !== null || cursor?.y === y) {
-                const top = this.runs.snap(y * cellHeight);
+        canvas.translate(0, this.runs.snap(cursorY * cellHeight));
 
-                canvas.translate(0, top - at);
-                at = top;
-            }
+        if (cursorRow.picture !== null) {
+            canvas.drawPicture(cursorRow.picture);
+        }
 
-            if (picture !== null) {
-                canvas.drawPicture(picture);
-            }
-
-            if (cursor?.y === y) {
-                this.drawCursor(canvas, cursor, runs);
-            }
-        });
+        if (cursor !== null) {
+            this.drawCursor(canvas, cursor, cursorRow.runs);
+        }
     }
 
     drawCursor(canvas, {x, shape}, runs) {
@@ -151,7 +187,9 @@ export class FramePainter {
 
     forget() {
         this.keepOnly([], 0);
-        this.frameKey = null;
+        this.frameKey = [];
+        this.backdrop?.picture.dispose();
+        this.backdrop = null;
     }
 
     dispose() {

@@ -111,7 +111,9 @@ export class RunPainter {
             this.drawMixed(canvas, run, font, colors);
         }
 
-        this.drawLines(canvas, run, colors);
+        if (run.underlineStyle !== 0 || run.attrs & (Attr.STRIKE | Attr.OVERLINE)) {
+            this.drawLines(canvas, run, colors);
+        }
     }
 
     drawMixed(canvas, {x, text}, font, colors) {
@@ -173,8 +175,11 @@ export class RunPainter {
         const line = (from, to, top, color) => this.fill(canvas, this.area(from, to, this.snap(top), this.snap(top) + this.lineWidth), color);
 
         for (const [from, to, lift] of UNDERLINES[underlineStyle]) {
-            for (let column = x; column < x + width; column++) {
-                line(column + from, column + to, this.height - (2 + lift) * this.lineWidth, colors.underline ?? colors.ink);
+            // An unbroken line is one stroke for the whole run.
+            const step = to - from === 1 ? width : 1;
+
+            for (let column = x; column < x + width; column += step) {
+                line(column + from, column + to * step, this.height - (2 + lift) * this.lineWidth, colors.underline ?? colors.ink);
             }
         }
 
