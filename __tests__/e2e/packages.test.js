@@ -1,5 +1,4 @@
-import {cpSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
-import os from 'node:os';
+import {cpSync, existsSync, readdirSync, rmSync} from 'node:fs';
 import path from 'node:path';
 import {withDependencies} from '../../userland/recipes/index.js';
 import {currentIndex} from '../../userland/repository/index.js';
@@ -11,20 +10,15 @@ const open = watchesForTests();
 
 const script = (name, version, body = `echo ${name} ${version}`) => ({name, version, files: {[`bin/${name}`]: `#!/bin/sh\n${body}\n`}});
 
-let root;
 let repo;
 
 jest.setTimeout(120000);
 
 beforeEach(async () => {
-    root = mkdtempSync(path.join(os.tmpdir(), 'wristsh-'));
-    repo = await startRepository(root);
+    repo = await startRepository();
 });
 
-afterEach(async () => {
-    await repo.close();
-    rmSync(root, {recursive: true});
-});
+afterEach(() => repo.close());
 
 const openWatch = (options) => open({repository: {url: repo.url, publicKey: repo.publicKey}, ...options});
 

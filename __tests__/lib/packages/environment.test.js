@@ -142,6 +142,15 @@ describe('a reset', () => {
         expect(statSync(world.paths.socket).isSocket()).toBe(true);
     });
 
+    test('goes ahead on a full disk', async () => {
+        const {makeDirectory} = world.app.Prefix;
+
+        world.app.Prefix.makeDirectory = (folder) => (existsSync(`${world.paths.usr}/bin/tool`) ? diskFull() : makeDirectory(folder));
+        await world.manager.reset();
+
+        expect(world.usr()).toEqual(BASE_FILES);
+    });
+
     test('erases home/ when told to', async () => {
         await world.manager.reset({eraseHome: true});
 

@@ -36,7 +36,7 @@ const afterEveryKill = async (task, argument, check) => {
 
         expect(signal ?? code).toEqual(signal ? 'SIGKILL' : 0);
         expect(readTree(world.paths.home)).toEqual({notes: 'mine'});
-        expect(readTree(world.paths.staging)).toEqual({});
+        expect({...readTree(world.paths.staging), ...readTree(world.paths.downloads)}).toEqual({});
         expect(world.seen.notices).toEqual([]);
 
         await check();

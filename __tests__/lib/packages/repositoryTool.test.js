@@ -1,7 +1,6 @@
 import {spawnSync} from 'node:child_process';
 import {createPublicKey, verify} from 'node:crypto';
-import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
-import os from 'node:os';
+import {readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {ROOT} from '../../../scripts/paths.cjs';
 import {readIndex} from '../../../src/lib/packages/indexFormat.js';
@@ -9,20 +8,15 @@ import {checkRepository} from '../../../src/lib/platform/repositoryRules.js';
 import {createKey} from '../../../userland/repository/index.js';
 import {startRepository} from './support/repository.js';
 
-let root;
 let repo;
 
 const tool = (...words) => spawnSync(process.execPath, [path.join(ROOT, 'userland/repository/cli.js'), ...words], {encoding: 'utf8'});
 
 beforeEach(async () => {
-    root = mkdtempSync(path.join(os.tmpdir(), 'wristsh-'));
-    repo = await startRepository(root);
+    repo = await startRepository();
 });
 
-afterEach(async () => {
-    await repo.close();
-    rmSync(root, {recursive: true});
-});
+afterEach(() => repo.close());
 
 test("the signature is plain Ed25519 over the index's canonical JSON", () => {
     const {version, generatedAt, signature} = repo.publish();
@@ -32,7 +26,7 @@ test("the signature is plain Ed25519 over the index's canonical JSON", () => {
 });
 
 test('a new key is private, is never overwritten, and signs a newer index that the app accepts', () => {
-    const file = path.join(root, 'new.pem');
+    const file = path.join(repo.root, 'new.pem');
     const before = repo.publish({name: 'tool'});
     const publicKey = tool('keygen', file).stdout.trim();
 
@@ -59,7 +53,7 @@ test('the stand-in serves nothing outside its folder', async () => {
 
 test('a watch takes only an HTTPS repository, and a release refuses a development key', () => {
     const good = {url: 'https://example.org/repo', publicKey: repo.publicKey};
-    const development = {...good, publicKey: createKey(path.join(root, 'development.pem'), {development: true}).publicKey};
+    const development = {...good, publicKey: createKey(path.join(repo.root, 'development.pem'), {development: true}).publicKey};
 
     expect(checkRepository({url: '', publicKey: ''}, {release: true})).toBeNull();
     expect(checkRepository(good, {release: true})).toEqual(good);

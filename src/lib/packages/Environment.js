@@ -1,4 +1,4 @@
-import {explain} from './errors.js';
+import {explain, tolerateFullDisk} from './errors.js';
 import {BASE} from './Records.js';
 
 /** The private prefix itself: its folders, the base, the link to the loader and the socket. */
@@ -12,7 +12,9 @@ export class Environment {
     /** Runs at every launch, and finishes whatever a kill interrupted. `onProgress` is called only if the base has to be unpacked. */
     async prepare(onProgress) {
         const {Prefix, files, device, paths} = this.context;
-        const [resetMark, usr] = await Promise.all([files.stat(paths.resetMark), files.stat(paths.usr), Prefix.removeTree(paths.staging)]);
+        const [resetMark, usr] = await Promise.all([files.stat(paths.resetMark), files.stat(paths.usr)]);
+
+        await Promise.all([paths.staging, paths.downloads].map((folder) => Prefix.removeTree(folder)));
 
         if (resetMark) {
             await this.erase();
@@ -43,9 +45,8 @@ export class Environment {
     async clear({eraseHome}) {
         const {Prefix, paths} = this.context;
 
-        // A folder, not a file, and made after the cache has gone, so that there is room for it on a full disk.
         await Prefix.removeTree(paths.archives);
-        await Prefix.makeDirectory(paths.resetMark);
+        await Prefix.makeDirectory(paths.resetMark).catch(tolerateFullDisk);
 
         if (eraseHome) {
             await Prefix.removeTree(paths.home);

@@ -1,4 +1,4 @@
-import {explain, NO_STORAGE} from './errors.js';
+import {tolerateFullDisk} from './errors.js';
 import {BASE, brokenRecord} from './Records.js';
 
 /** Far above the real base, which unpacks to a few megabytes. */
@@ -52,12 +52,7 @@ export class UsrTree {
     async remove(name) {
         const record = this.records.get(name);
 
-        await this.records.save({...record, state: 'broken'}).catch((error) => {
-            // Removing a package is how a full disk gets room again, so it goes ahead unmarked.
-            if (explain(error) !== NO_STORAGE) {
-                throw error;
-            }
-        });
+        await this.records.save({...record, state: 'broken'}).catch(tolerateFullDisk);
 
         const kept = await this.withdraw(name, record.files);
 

@@ -2,6 +2,7 @@
 import {execFileSync} from 'node:child_process';
 import {createHash} from 'node:crypto';
 import {mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync} from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import {createKey, currentIndex, serveRepository, signIndex, writeIndex} from '../../../../userland/repository/index.js';
 
@@ -41,7 +42,9 @@ export const writePackage = (folder, {name, version = '1', arch = ARCH, files = 
     return {name, version, arch, description: `The ${name} tool`, depends: [], sizeBytes: bytes.length, installedSizeBytes, sha256, path: file, ...overrides};
 };
 
-export const startRepository = async (root) => {
+/** Its `root` is a scratch folder that tests may share, and that `close` deletes. */
+export const startRepository = async () => {
+    const root = mkdtempSync(path.join(os.tmpdir(), 'wristsh-'));
     const folder = path.join(root, 'repo');
     const keyFile = path.join(root, 'key.pem');
     const {publicKey, privateKey} = createKey(keyFile);
@@ -65,7 +68,8 @@ export const startRepository = async (root) => {
         publicKey,
         folder,
         keyFile,
-        close,
+        root,
+        close: () => close().then(() => rmSync(root, {recursive: true})),
         /** Add a package's name to have its archive served with the wrong hash. */
         tampered,
         /** Set `(response, readTrueBody) => {}` under the start of a URL to answer in the server's place. */

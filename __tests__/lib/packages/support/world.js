@@ -1,5 +1,4 @@
-import {existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, readlinkSync, rmSync, writeFileSync} from 'node:fs';
-import os from 'node:os';
+import {existsSync, mkdirSync, readdirSync, readFileSync, readlinkSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {layoutOf} from '../../../../src/lib/packages/layout.js';
 import {createApp} from './app.js';
@@ -68,8 +67,8 @@ export const setUpWorld = () => {
     };
 
     beforeEach(async () => {
-        world.root = mkdtempSync(path.join(os.tmpdir(), 'wristsh-'));
-        world.repo = await startRepository(world.root);
+        world.repo = await startRepository();
+        world.root = world.repo.root;
 
         const device = {filesDir: path.join(world.root, 'files'), arch: ARCH, loader: '/app/1/loader', baseArchive: path.join(world.root, 'base.tar.gz')};
 
@@ -85,7 +84,6 @@ export const setUpWorld = () => {
         world.app = null;
 
         await world.repo.close();
-        rmSync(world.root, {recursive: true});
     });
 
     return world;
