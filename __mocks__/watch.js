@@ -43,7 +43,7 @@ jest.mock('../src/reducers/packages.js', () => ({
     selectIsWorking: () => false,
 }));
 
-export const watch = {...mockNative, ...mockStorage, ...mockService, emit, storage};
+export const watch = {...mockNative, ...mockStorage, ...mockService, emit, storage, environment: mockEnvironment};
 
 /** Lets every pending promise settle. */
 export const settle = () => new Promise((resolve) => setImmediate(resolve));
@@ -53,6 +53,7 @@ export const launch = async (stored = {}) => {
     events.removeAllListeners();
     jest.clearAllMocks();
     Object.assign(mockNative.Pty, {terminals: [], refusal: null});
+    mockEnvironment.status = 'ready';
     storage.clear();
     Object.entries(stored).forEach(([key, text]) => storage.set(key, text));
     require('../src/lib/sessions/shells.js').shells.clear();

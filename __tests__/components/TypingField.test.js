@@ -24,7 +24,11 @@ const openField = async () => {
     return {keys, terminal: watch.Pty.terminals[0]};
 };
 
-afterEach(() => act(async () => watch.Pty.terminals[0].exit(0)));
+const reportBackspace = () => fireEvent(field(), 'keyPress', {nativeEvent: {key: 'Backspace'}});
+
+const pause = () => act(async () => jest.advanceTimersByTime(1000));
+
+beforeEach(() => jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask']}));
 
 test('the keyboard is asked for literal text', async () => {
     await openField();
@@ -32,27 +36,43 @@ test('the keyboard is asked for literal text', async () => {
     expect(field().props).toMatchObject({autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', importantForAutofill: 'no', secureTextEntry: false});
 });
 
-test('the field is masked when a password prompt appears while it is open', async () => {
+test('the field is masked when a password prompt appears while it is open, and stays masked', async () => {
     const {terminal} = await openField();
 
     terminal.secret = true;
     await act(async () => terminal.print('Password:'));
 
     expect(field().props.secureTextEntry).toBe(true);
+
+    terminal.secret = false;
+    await act(async () => terminal.print('timed out'));
+
+    expect(field().props.secureTextEntry).toBe(true);
 });
 
 test('a Backspace that Android reports after emptying the field is sent once', async () => {
     const {keys} = await openField();
-    const reportBackspace = () => fireEvent(field(), 'keyPress', {nativeEvent: {key: 'Backspace'}});
 
     await fireEvent.changeText(field(), 'a');
     await fireEvent.changeText(field(), '');
     await reportBackspace();
+    await pause();
 
     expect(keys).toEqual(['a', 'Backspace']);
 
     await reportBackspace();
+    await pause();
     await fireEvent(field(), 'submitEditing');
 
     expect(keys).toEqual(['a', 'Backspace', 'Backspace', 'Enter']);
+});
+
+test('a keyboard that clears the empty field before handing over a line deletes nothing', async () => {
+    const {keys} = await openField();
+
+    await reportBackspace();
+    await fireEvent.changeText(field(), 'ls');
+    await pause();
+
+    expect(keys).toEqual(['l', 's']);
 });

@@ -31,6 +31,11 @@ test('a snippet is edited and deleted, and unsaved text is not lost without a qu
     await watch.fill('Command', 'ls -l');
     await watch.press('Back');
     await watch.tap('Keep editing');
+    await watch.press('New');
+    await watch.tap('Keep editing');
+
+    expect(await watch.panel('tile-summary')).toBe('0 running');
+
     await watch.tap('Save');
     await watch.tap('Edit list');
     await watch.fill('Command', 'rm');

@@ -19,6 +19,7 @@ test('each character arrives once, however the keyboard hands it over', async ()
 
     await watch.openKeyboard();
     await watch.page.keyboard.press('Backspace');
+    await received('\x7f');
     await watch.page.keyboard.type('teh');
     await watch.control('Terminal input').fill('the ');
     await watch.page.keyboard.insertText('“a” — 😀');

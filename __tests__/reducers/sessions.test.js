@@ -1,5 +1,5 @@
 import {launch, settle, watch} from '../../__mocks__/watch.js';
-import {selectLiveCount, selectSession} from '../../src/reducers/selectors.js';
+import {selectGlance, selectLiveCount, selectSession} from '../../src/reducers/selectors.js';
 import {sessionEvents} from '../../src/reducers/sessionList.js';
 import {endAllSessions, killSession, startSession, typeIntoSession} from '../../src/reducers/sessions.js';
 
@@ -129,4 +129,30 @@ test('a stored bash that is not installed falls back to sh', async () => {
     const {terminal} = await launchShell({settings: '{"defaultShell": "bash"}'});
 
     expect(terminal.argv.at(-1)).toBe('/files/usr/bin/sh');
+});
+
+test('no shell starts while the environment is being reset', async () => {
+    const {dispatch, getState} = await launch();
+
+    watch.environment.status = 'unpacking';
+
+    expect([dispatch(startSession()), dispatch(typeIntoSession({text: 'ls', run: true}))]).toEqual([null, null]);
+    expect(getState()).toMatchObject({notices: ['The shell is still unpacking'], sessions: {items: []}});
+});
+
+test("the Tile's snapshot does not remember old lines", async () => {
+    const {getState, terminal} = await launchShell();
+
+    const snapshotAt = (line) => {
+        terminal.print(`${line}\r\n`);
+
+        return selectGlance(getState());
+    };
+
+    watch.emit('presence', {visible: false});
+
+    const [first, , , , again] = ['a', 'b', 'c', 'd', 'a'].map(snapshotAt);
+
+    expect(again).toEqual(first);
+    expect(again).not.toBe(first);
 });

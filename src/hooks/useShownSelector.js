@@ -1,8 +1,9 @@
-import {useSelector, useStore} from 'react-redux';
+import {useSelector} from 'react-redux';
+import {useIsSeen} from './useIsSeen.js';
 
-/** Like useSelector, but it keeps its last value while the app is hidden, so that nothing is rendered for a dark screen. */
+/** Like useSelector, but it keeps its last value while the screen is covered or dark, so that nothing is rendered unseen. */
 export const useShownSelector = (selector) => {
-    const store = useStore();
+    const seen = useIsSeen();
 
-    return useSelector(selector, (before, after) => before === after || !store.getState().presence.showing);
+    return useSelector(selector, (before, after) => before === after || !seen);
 };

@@ -1,9 +1,9 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {COLOR_SCHEMES} from '../lib/colorSchemes.js';
 import {FACE} from '../lib/platform/display.js';
 import {gridFor} from '../lib/sessions/grid.js';
 import {isLive} from '../lib/sessions/records.js';
-import {selectIsInstalled, selectIsWorking} from './packages.js';
+import {selectEnvironment, selectIsInstalled, selectIsWorking} from './packages.js';
 
 const NO_SESSIONS = [];
 
@@ -19,6 +19,9 @@ export const selectSessions = createSelector(selectRecords, (items) => [...items
 export const selectLatestSession = (state) => selectSessions(state)[0];
 
 export const selectLiveCount = createSelector(selectRecords, (items) => items.filter(isLive).length);
+
+/** Whether the environment has been unpacked, or has failed to be. The system's shell can start even then. */
+export const selectIsPrepared = (state) => ['ready', 'failed'].includes(selectEnvironment(state).status);
 
 export const selectShellNames = createSelector(
     (state) => selectIsInstalled(state, 'bash'),
@@ -55,4 +58,6 @@ export const selectGlance = createSelector(
     (state) => selectLatestSession(state)?.title ?? '',
     (state) => selectLatestSession(state)?.lastLine ?? '',
     (running, title, lastLine) => ({running, title, lastLine, summary: `${running} running`}),
+    // The default would remember every line for good. Two are enough to compare a state with the one before it.
+    {memoize: lruMemoize, memoizeOptions: {maxSize: 2}},
 );

@@ -8,7 +8,7 @@ import {shellCommand} from '../lib/sessions/shellCommand.js';
 import {shells} from '../lib/sessions/shells.js';
 import {showNotice} from './notices.js';
 import {selectEnvironment} from './packages.js';
-import {selectDefaultShell, selectLatestSession, selectLiveCount, selectSession, selectTerminalOptions} from './selectors.js';
+import {selectDefaultShell, selectIsPrepared, selectLatestSession, selectLiveCount, selectSession, selectTerminalOptions} from './selectors.js';
 import {sessionEvents} from './sessionList.js';
 
 const SUMMARY_DELAY = 200;
@@ -46,8 +46,16 @@ const follow = (id, shell, command) => async (dispatch, getState) => {
     dispatch(sessionEvents.ended({id, ...end, endedAt: new Date().toISOString()}));
 };
 
+const findObstacle = (state) => {
+    if (!selectIsPrepared(state)) {
+        return 'The shell is still unpacking';
+    }
+
+    return selectLiveCount(state) >= MAX_RUNNING ? 'Close a session first' : null;
+};
+
 /**
- * Starts a shell, or restarts the exited session `id`, and returns the session's id. At the limit it says so and returns null.
+ * Starts a shell, or restarts the exited session `id`, and returns the session's id. If it may not, it says why and returns null.
  * The session is counted before anything is awaited, so rapid taps cannot pass the limit.
  */
 export const startSession =
@@ -60,8 +68,10 @@ export const startSession =
             return id;
         }
 
-        if (selectLiveCount(state) >= MAX_RUNNING) {
-            dispatch(showNotice('Close a session first'));
+        const obstacle = findObstacle(state);
+
+        if (obstacle !== null) {
+            dispatch(showNotice(obstacle));
 
             return null;
         }
@@ -91,7 +101,7 @@ export const typeIntoSession =
             const newId = dispatch(startSession());
             const shell = shells.get(newId);
 
-            shell.prompted().then(() => shell.type(text, {run}));
+            shell?.prompted().then(() => shell.type(text, {run}));
 
             return newId;
         }

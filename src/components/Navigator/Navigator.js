@@ -37,10 +37,14 @@ export const Navigator = () => {
 
     useEffect(() => {
         const show = (launch) => {
-            const id = dispatch(sessionForLaunch(launch));
-            const [home] = navigation.getRootState().routes;
+            navigation.reset({routes: navigation.getRootState().routes.slice(0, 1)});
 
-            navigation.reset({routes: id === null ? [home] : [home, {name: 'Terminal', params: {id}}]});
+            // An editor with unsaved text stays to ask about it, and then nothing is started behind it.
+            const id = navigation.canGoBack() ? null : dispatch(sessionForLaunch(launch));
+
+            if (id !== null) {
+                navigation.navigate('Terminal', {id});
+            }
         };
 
         return ready ? onLaunch(show) : undefined;

@@ -3,35 +3,32 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useTheme} from '../../hooks/useTheme.js';
 import {selectEnvironment} from '../../reducers/packages.js';
+import {selectIsPrepared} from '../../reducers/selectors.js';
 import {Glyph} from '../Glyph/Glyph.js';
 import {Note} from '../Note/Note.js';
 import {ProgressBar} from '../ProgressBar/ProgressBar.js';
 
-/** Holds back its children until the stored sessions are read and the environment is unpacked, or has failed to. */
+/** Holds back its children until the sessions are read and the environment is prepared. During a reset it covers them. */
 export const Startup = ({children}) => {
     const {colors, styles} = useTheme();
     const {status, progress} = useSelector(selectEnvironment);
-    const loaded = useSelector((state) => state.sessions.items !== null);
-    const [done, setDone] = useState(false);
+    const prepared = useSelector((state) => state.sessions.items !== null && selectIsPrepared(state));
+    const [started, setStarted] = useState(false);
 
-    // A reset unpacks again later, behind a screen of its own.
-    if (!done && loaded && (status === 'ready' || status === 'failed')) {
-        setDone(true);
-    }
-
-    if (done) {
-        return children;
+    if (prepared && !started) {
+        setStarted(true);
     }
 
     return (
-        <View style={[styles.face, styles.centered]}>
-            <Glyph name="terminal" color={colors.accent} size={32} />
-            {status === 'unpacking' && (
-                <>
-                    <Note text="Unpacking the shell" />
-                    <ProgressBar label="Unpacking the shell" fraction={progress} />
-                </>
+        <>
+            {started && children}
+            {!prepared && (
+                <View style={[styles.face, styles.overlay, styles.centered]}>
+                    <Glyph name="terminal" color={colors.accent} size={32} />
+                    {status === 'unpacking' && <Note text="Unpacking the shell" />}
+                    {status === 'unpacking' && <ProgressBar label="Unpacking the shell" fraction={progress} />}
+                </View>
             )}
-        </View>
+        </>
     );
 };

@@ -1,9 +1,15 @@
-import React, {useEffect, useState} from 'react';
+import React, {useEffect, useRef, useState} from 'react';
 import {Keyboard, TextInput} from 'react-native';
 import {moderateScale} from 'react-native-size-matters/extend';
 import {useTheme} from '../../hooks/useTheme.js';
 import {FieldMirror} from '../../lib/sessions/FieldMirror.js';
 import {LITERAL_INPUT} from '../Field/literalInput.js';
+
+/**
+ * React Native also reports a Backspace when a keyboard clears an empty field before handing over its text.
+ * So one on an empty field counts only if no text follows within this many ms.
+ */
+const BACKSPACE_DOUBT = 60;
 
 /** Whether the shell is at a password prompt; null until that is known. Any output may be a new prompt. */
 const useReadsSecret = (shell) => {
@@ -28,6 +34,28 @@ export const TypingField = ({shell, onKeys, onClose}) => {
     const {colors, styles} = useTheme();
     const [mirror] = useState(() => new FieldMirror());
     const secret = useReadsSecret(shell);
+    const [masked, setMasked] = useState(false);
+    const waiting = useRef(new Set());
+
+    // A prompt can end without Enter, and what was typed at it must not be shown then.
+    if (secret && !masked) {
+        setMasked(true);
+    }
+
+    const onBackspace = () => {
+        const keys = mirror.backspace();
+
+        if (keys.length > 0) {
+            const timer = setTimeout(() => waiting.current.delete(timer) && onKeys(keys), BACKSPACE_DOUBT);
+
+            waiting.current.add(timer);
+        }
+    };
+
+    const send = (keys) => {
+        waiting.current.clear();
+        onKeys(keys);
+    };
 
     useEffect(() => {
         const subscription = Keyboard.addListener('keyboardDidHide', onClose);
@@ -41,14 +69,14 @@ export const TypingField = ({shell, onKeys, onClose}) => {
                 {...LITERAL_INPUT}
                 autoFocus
                 aria-label="Terminal input"
-                secureTextEntry={secret}
+                secureTextEntry={masked}
                 returnKeyType="send"
                 allowFontScaling={false}
                 cursorColor={colors.accent}
                 style={[styles.typingField, {fontSize: moderateScale(10)}]}
-                onChangeText={(text) => onKeys(mirror.change(text))}
-                onKeyPress={({nativeEvent}) => nativeEvent.key === 'Backspace' && onKeys(mirror.backspace())}
-                onSubmitEditing={() => onKeys(['Enter'])}
+                onChangeText={(text) => send(mirror.change(text))}
+                onKeyPress={({nativeEvent}) => nativeEvent.key === 'Backspace' && onBackspace()}
+                onSubmitEditing={() => send(['Enter'])}
                 onBlur={onClose}
             />
         )
