@@ -1,7 +1,8 @@
 import {launch, settle, watch} from '../../__mocks__/watch.js';
+import {killAllShells} from '../../src/lib/sessions/shells.js';
 import {selectGlance, selectLiveCount, selectSession} from '../../src/reducers/selectors.js';
 import {sessionEvents} from '../../src/reducers/sessionList.js';
-import {endAllSessions, killSession, startSession, typeIntoSession} from '../../src/reducers/sessions.js';
+import {killSession, startSession, typeIntoSession} from '../../src/reducers/sessions.js';
 
 const launchShell = async (stored) => {
     const store = await launch(stored);
@@ -48,7 +49,7 @@ test('a session that is ended while it starts does not live on', async () => {
     const {dispatch, getState} = await launch();
 
     dispatch(startSession());
-    await dispatch(endAllSessions());
+    await killAllShells();
     await settle();
 
     expect(getState().sessions.items).toMatchObject([{state: 'exited', exitCode: 129, failure: null}]);

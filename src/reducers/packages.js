@@ -4,8 +4,8 @@ import {files} from '../lib/platform/files';
 import {onNative, Prefix} from '../lib/platform/native';
 import {isOnline, onConnectionChange} from '../lib/platform/network';
 import {getRepository} from '../lib/platform/repository';
+import {killAllShells} from '../lib/sessions/shells.js';
 import {showNotice} from './notices.js';
-import {endAllSessions} from './sessions.js';
 
 const initialState = {
     environment: {status: 'starting', progress: 0, error: null, device: null},
@@ -42,7 +42,7 @@ const createManager = (device, dispatch) => {
 const createAnnouncedThunk = (type, task) =>
     createAsyncThunk(type, async (argument, {dispatch}) => {
         try {
-            dispatch(showNotice(await task(argument, dispatch)));
+            dispatch(showNotice(await task(argument)));
         } catch (error) {
             dispatch(showNotice(explain(error)));
 
@@ -64,8 +64,8 @@ export const prepareEnvironment = createAsyncThunk('packages/prepareEnvironment'
     return device;
 });
 
-export const resetEnvironment = createAnnouncedThunk('packages/resetEnvironment', async ({eraseHome}, dispatch) => {
-    await dispatch(endAllSessions());
+export const resetEnvironment = createAnnouncedThunk('packages/resetEnvironment', async ({eraseHome}) => {
+    await killAllShells();
     await manager.reset({eraseHome});
 
     return 'Environment reset';

@@ -119,8 +119,6 @@ export const typeIntoSession =
 
 export const killSession = (id) => () => shells.get(id).kill();
 
-export const endAllSessions = () => () => Promise.all(Array.from(shells.values(), (shell) => shell.kill()));
-
 export const deleteSession = (id) => (dispatch) => {
     dispatch(sessionEvents.deleted({id}));
     shells.delete(id);

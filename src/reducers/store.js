@@ -1,11 +1,11 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {watchPresence} from '../lib/platform/presence.js';
+import {killAllShells} from '../lib/sessions/shells.js';
 import {createEffects} from './effects.js';
 import rootReducer from './index.js';
 import {prepareEnvironment} from './packages.js';
 import {showingChanged} from './presence.js';
 import {loadSessions} from './sessionList.js';
-import {endAllSessions} from './sessions.js';
 import {loadSettings} from './settings.js';
 
 /** Makes the store and sets the app going. It belongs to the process, so sessions outlive any one activity. */
@@ -15,7 +15,7 @@ export const startStore = () => {
 
     watchPresence({
         onShowing: (showing) => dispatch(showingChanged(showing)),
-        onLeft: () => getState().settings.keepAlive || dispatch(endAllSessions()),
+        onLeft: () => getState().settings.keepAlive || killAllShells(),
     });
 
     // The first screen waits for the sessions, so with the settings ahead of them it opens in the right colours.

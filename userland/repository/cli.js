@@ -5,7 +5,7 @@ import {BUILD} from '../../scripts/paths.cjs';
 import {SetupError} from '../../scripts/system.js';
 import {createKey, currentIndex, loadKey, serveRepository, writeIndex} from './index.js';
 
-const USAGE = `Usage: node scripts/launch.js userland/repository/cli.js COMMAND
+const USAGE = `Usage: npm run repository -- COMMAND
 
   keygen FILE    Write a new private key to FILE, and print its public key
   pubkey FILE    Print the public key of the private key in FILE

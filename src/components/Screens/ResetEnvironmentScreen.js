@@ -10,7 +10,6 @@ export const ResetEnvironmentScreen = ({navigation}) => {
 
     const reset = () => {
         dispatch(resetEnvironment({eraseHome}));
-        // The sessions list shows the unpacking, as it does on first launch.
         navigation.popToTop();
     };
 
