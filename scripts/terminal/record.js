@@ -1,11 +1,11 @@
-// Records real programs for the replay tests and the benchmark: node scripts/launch.js scripts/terminal/record.js
+// Records real programs for the replay tests and the benchmark: node scripts/launch.js scripts/terminal/record.js [PROGRAM...]
 // A recording is {cols, rows, steps}, where each step is what the program printed in answer to some keys.
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {setTimeout} from 'node:timers/promises';
-import {ensureSystemPackages} from '../system.js';
+import {ensureSystemPackages, SetupError} from '../system.js';
 import {RECORDINGS} from './recordings.js';
 import {startOnTerminal} from './run.js';
 
@@ -28,6 +28,11 @@ const sample = (version) =>
 
 const TMUX_CONFIG = "set -g status-right ''\nset -g automatic-rename off\nset -g default-command sh\nset -g escape-time 0\n";
 
+/** tmux scrolls a pane with left and right margins when the terminal has them. xterm.js has not, so it needs a recording without. */
+const NO_MARGINS = "set -g terminal-overrides '*:Cmg@:Clmg@:Enmg@:Dsmg@'\n";
+
+const TMUX_KEYS = ['seq 40\r', '\x02%', 'cat sample.py\r', '\x02"', 'seq 99\r', '\x02[', '\x1b[5~', 'q', '\x02z', '\x02z', 'exit\r', 'exit\r', 'exit\r'];
+
 const PROGRAMS = {
     vim: {
         command: ['vim', '--clean', '-n', '-c', 'set number cursorline', 'sample.py'],
@@ -35,10 +40,8 @@ const PROGRAMS = {
     },
     less: {command: ['less', 'sample.py'], keys: [' ', 'jjj', 'kk', '/part_2\r', 'n', 'G', 'b', '-S\r', '\x1b[C', 'g', 'q']},
     htop: {command: ['sh', '-c', 'sleep 9 & exec htop -d 5 -p $!'], keys: ['', 't', '\x1bOQ', '\x1bOB', '\x1b[21~', 'h', ' ', 'q']},
-    tmux: {
-        command: ['tmux', '-u', '-f', 'tmux.conf'],
-        keys: ['seq 40\r', '\x02%', 'cat sample.py\r', '\x02"', 'seq 99\r', '\x02[', '\x1b[5~', 'q', '\x02z', '\x02z', 'exit\r', 'exit\r', 'exit\r'],
-    },
+    tmux: {command: ['tmux', '-u', '-f', 'no-margins.conf'], keys: TMUX_KEYS},
+    'tmux-margins': {command: ['tmux', '-u', '-f', 'tmux.conf'], keys: TMUX_KEYS},
     git: {
         command: ['sh'],
         keys: [
@@ -77,6 +80,7 @@ const prepare = (home, env) => {
     const git = (...words) => execFileSync('git', ['-c', 'user.name=test', '-c', 'user.email=test@example.com', ...words], {cwd: home, env});
 
     writeFileSync(path.join(home, 'tmux.conf'), TMUX_CONFIG);
+    writeFileSync(path.join(home, 'no-margins.conf'), TMUX_CONFIG + NO_MARGINS);
     git('init', '--quiet', '--initial-branch=main');
 
     for (const version of [1, 2, 3]) {
@@ -110,11 +114,17 @@ const record = async ({command, keys}, size) => {
     return {...size, steps};
 };
 
+const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(PROGRAMS);
+
+if (!names.every((name) => Object.hasOwn(PROGRAMS, name))) {
+    throw new SetupError(`The programs are: ${Object.keys(PROGRAMS).join(', ')}`);
+}
+
 ensureSystemPackages({vim: 'vim', less: 'less', htop: 'htop', tmux: 'tmux', git: 'git', python3: '/usr/bin/python3'});
 mkdirSync(RECORDINGS, {recursive: true});
 
-for (const [name, program] of Object.entries(PROGRAMS)) {
-    for (const recording of await Promise.all(SIZES.map((size) => record(program, size)))) {
+for (const name of names) {
+    for (const recording of await Promise.all(SIZES.map((size) => record(PROGRAMS[name], size)))) {
         writeFileSync(path.join(RECORDINGS, `${name}-${recording.cols}x${recording.rows}.json`), `${JSON.stringify(recording, null, 1)}\n`);
     }
 }
