@@ -58,3 +58,12 @@ export const stateOf = (emulator) => ({
     lastLine: emulator.lastLine(),
     colors: [emulator.resolveColor(1), emulator.resolveColor(null, 'background')],
 });
+
+/** Declares a test for each [name, output, lines expected, options]. */
+export const testScreens = (cases) =>
+    test.each(cases.map(([name, output, expected, options]) => [name, {output, expected, options}]))('%s', (_, {output, expected, options}) => {
+        expect(lines(after(output, options))).toEqual(expected);
+    });
+
+/** Moves the cursor to a row and column, counted from 1. */
+export const at = (row, column) => `${CSI}${row};${column}H`;

@@ -3,6 +3,7 @@ export const SOFT_DEFAULTS = {
     applicationCursor: false,
     applicationKeypad: false,
     autowrap: true,
+    cursorBlink: false,
     cursorVisible: true,
     insert: false,
     leftRightMargins: false,
@@ -17,7 +18,6 @@ export const DEFAULT_MODES = {
     allowColumnSwitch: false,
     backspaceSendsBs: false,
     bracketedPaste: false,
-    cursorBlink: false,
     focusEvents: false,
     // null, 'utf8', 'sgr' or 'urxvt'
     mouseEncoding: null,
