@@ -1,5 +1,5 @@
 // Copies what was built into build/: the base for the APK, and the repository with its licences and sources.
-import {copyFileSync, cpSync, existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync} from 'node:fs';
+import {copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync} from 'node:fs';
 import path from 'node:path';
 import {ROOT} from '../../scripts/paths.cjs';
 import {PACKAGES} from '../recipes/index.js';
@@ -35,11 +35,15 @@ const publishRecipes = async () => {
 
 export const publishSources = async (stages) => {
     for (const {source, folder} of new Set(stages)) {
-        const published = path.join(REPOSITORY, 'source', source.name);
+        const licences = path.join(folder, 'licences');
+        const published = (file) => path.join(REPOSITORY, 'source', source.name, file);
 
         // File names carry their versions, so older sources stay for the watches that still run them.
-        cpSync(source.folder, published, {recursive: true, force: false});
-        cpSync(path.join(folder, 'licences'), path.join(REPOSITORY, 'licenses', source.name), {recursive: true});
+        readdirSync(source.folder)
+            .filter((file) => !existsSync(published(file)))
+            .forEach((file) => place(path.join(source.folder, file), published(file)));
+
+        readdirSync(licences).forEach((file) => place(path.join(licences, file), path.join(REPOSITORY, 'licenses', source.name, file)));
     }
 
     await publishRecipes();
@@ -65,15 +69,11 @@ export const publishPackages = (built, keyFile) => {
     const isKept = (old) =>
         old.name in PACKAGES && existsSync(path.join(REPOSITORY, old.path)) && !fresh.some(({name, arch}) => name === old.name && arch === old.arch);
     const packages = [...earlier.filter(isKept), ...fresh].sort((a, b) => (`${a.name} ${a.arch}` < `${b.name} ${b.arch}` ? -1 : 1));
-    const pool = path.join(REPOSITORY, 'pool');
 
-    mkdirSync(pool, {recursive: true});
     built.forEach(({archive}, i) => place(archive, path.join(REPOSITORY, fresh[i].path)));
     writeIndex({folder: REPOSITORY, packages, keyFile});
 
-    readdirSync(pool)
-        .filter((file) => !packages.some((meta) => meta.path === `pool/${file}`))
-        .forEach((file) => rmSync(path.join(pool, file)));
+    earlier.filter((old) => !packages.some((meta) => meta.path === old.path)).forEach((old) => rmSync(path.join(REPOSITORY, old.path), {force: true}));
 
     return fresh;
 };
