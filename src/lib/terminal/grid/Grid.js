@@ -15,7 +15,9 @@ export class Grid {
     }
 
     line(y) {
-        return this.lines[(this.start + y) % this.rows];
+        const slot = this.start + y;
+
+        return this.lines[slot < this.rows ? slot : slot - this.rows];
     }
 
     /** Like `line`, but a negative y reaches into the scrollback, and that line is loaded into `spare`. */
@@ -46,7 +48,7 @@ export class Grid {
     /** Scrolls rows top to bottom up by one. With `keep`, a line that leaves the top of the screen goes to the scrollback. */
     scrollUp(top, bottom, paper, keep) {
         const {lines, rows, start} = this;
-        let slot = (start + top) % rows;
+        let slot = top === 0 ? start : (start + top) % rows;
         const leaving = lines[slot];
 
         if (keep && top === 0) {
@@ -58,7 +60,7 @@ export class Grid {
         leaving.clear(paper);
 
         if (bottom - top === rows - 1) {
-            this.start = (start + 1) % rows;
+            this.start = start + 1 === rows ? 0 : start + 1;
 
             return;
         }

@@ -59,23 +59,19 @@ export class Line {
         const end = x + cells.length;
 
         if (x === length) {
-            this.text = text + cells;
+            this.text = x === 0 ? cells : text + cells;
         } else if (x > length) {
             this.text = text + BLANKS.slice(0, x - length) + cells;
         } else {
             // Half of a wide character cannot be shown, so the half that is left becomes a blank.
-            const before = x === 0 ? '' : text[x] === TAIL ? text.slice(0, x - 1) + ' ' : text.slice(0, x);
+            const head = x === 0 ? cells : (text[x] === TAIL ? text.slice(0, x - 1) + ' ' : text.slice(0, x)) + cells;
 
-            if (end >= length) {
-                this.text = before + cells;
-            } else {
-                this.text = before + cells + (text[end] === TAIL ? ' ' + text.slice(end + 1) : text.slice(end));
-            }
+            this.text = end >= length ? head : head + (text[end] === TAIL ? ' ' + text.slice(end + 1) : text.slice(end));
         }
 
         this.stamp = 0;
 
-        if ((pen.ink | pen.paper | pen.underline) !== 0 || (x < length && this.planes !== 0)) {
+        if (pen.ink !== 0 || pen.paper !== 0 || pen.underline !== 0 || (x < length && this.planes !== 0)) {
             this.paint(x, end, pen);
         }
     }
@@ -88,8 +84,12 @@ export class Line {
         const cols = this.cols;
 
         // A call to fill costs as much as six stores, and pictures change colour at every cell.
-        if (to - from === 1 && planes === INK_PLANE) {
+        if (to - from === 1 && planes !== 0 && planes < UNDERLINE_PLANE) {
             styles[from] = ink;
+
+            if (planes !== INK_PLANE) {
+                styles[cols + from] = paper;
+            }
 
             return;
         }
@@ -162,7 +162,10 @@ export class Line {
             const saved = source === this && planes !== 0 ? styles.slice() : styles;
 
             this.write(x, cells, DEFAULT_PEN);
-            source.clusters?.slice(from, from + count).forEach((cluster, i) => this.setCluster(x + i, cluster));
+
+            if (source.clusters !== null) {
+                this.takeClusters(x, cells, source === this ? source.clusters.slice() : source.clusters, from);
+            }
 
             for (let plane = 0; planes >> plane !== 0; plane++) {
                 const start = plane * source.cols + from;
@@ -199,6 +202,13 @@ export class Line {
     setCluster(x, cluster) {
         this.clusters ??= [];
         this.clusters[x] = cluster;
+    }
+
+    /** Gives their text to the clusters among the `cells` at column x. That of cells[i] is clusters[from + i]. */
+    takeClusters(x, cells, clusters, from) {
+        for (let i = cells.indexOf(CLUSTER); i !== -1; i = cells.indexOf(CLUSTER, i + 1)) {
+            this.setCluster(x + i, clusters[from + i]);
+        }
     }
 
     /** Changes the character at column x, and leaves its width and style. */

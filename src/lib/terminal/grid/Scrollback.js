@@ -29,11 +29,11 @@ export class Scrollback {
         }
 
         const record = pack(line);
-        const slot = (this.start + this.length) % capacity;
+        const slot = this.length === capacity ? this.start : this.slot(this.length);
 
         // V8 keeps a joined string as pointers to its pieces, and a piece as a pointer into the whole chunk of
         // output that it was cut from. Reading a character makes it copy the record and let go of those chunks.
-        record.charCodeAt(0);
+        void record[0]; // eslint-disable-line no-void
 
         this.records[slot] = record;
         this.stamps[slot] = line.stamp;
@@ -41,7 +41,7 @@ export class Scrollback {
         if (this.length < capacity) {
             this.length++;
         } else {
-            this.start = (slot + 1) % capacity;
+            this.start = slot + 1 === capacity ? 0 : slot + 1;
         }
 
         if (this.viewOffset !== 0 && this.viewOffset < this.length) {

@@ -46,7 +46,7 @@ export const pack = (line) => {
     const record = HEADERS[line.wrapped ? planes | WRAPPED : planes] + line.text;
 
     if (line.clusters !== null) {
-        return record + '\n' + packRuns(line) + packClusters(line);
+        return record + '\n' + (planes === 0 ? '' : packRuns(line)) + packClusters(line);
     }
 
     return planes === 0 ? record : record + '\n' + packRuns(line);

@@ -5,6 +5,12 @@ import {GROUND, skip, StateMachine} from './StateMachine.js';
 /** Skips what needs no regex to find: printable ASCII, and the three controls that indexOf looks for. */
 const COMMON = /[ -~\x1b\r\n]*/y;
 
+/** Whole lines of printable ASCII. The bound keeps the regex's stack small. */
+const PLAIN_LINES = /(?:[ -~]*\r\n){0,256}/y;
+
+/** Looking for such lines costs as much as reading two, so it needs this many characters with nothing else in them. */
+const WORTH_SPLITTING = 256;
+
 /** Long enough for two true colours and some attributes. */
 const LONGEST_REMEMBERED = 48;
 
@@ -48,6 +54,7 @@ export class Parser {
         let feedAt = 0;
         let otherAt = 0;
         let letterMAt = 0;
+        let splitFrom = 0;
 
         let i = machine.state === GROUND ? 0 : machine.run(text, 0);
 
@@ -75,10 +82,17 @@ export class Parser {
             if (char === '\r' && next === '\n') {
                 newLine(target);
                 i += 2;
+
+                if (escapeAt - i > WORTH_SPLITTING && otherAt - i > WORTH_SPLITTING && i >= splitFrom) {
+                    splitFrom = i + WORTH_SPLITTING;
+                    i = this.printLines(text, i);
+                }
+
                 continue;
             }
 
-            const code = text.charCodeAt(i);
+            // Reading a code is slow, and there is no need where COMMON has been already.
+            const code = i < otherAt && char !== '\x1b' && char !== '\r' && char !== '\n' ? 0x20 : text.charCodeAt(i);
 
             if (code < 0x20 || code > 0x7e) {
                 if (code >= 0xa0) {
@@ -108,6 +122,26 @@ export class Parser {
                 i = end;
             }
         }
+    }
+
+    /** Prints the plain lines at text[start], if there are any, and returns the position after them. */
+    printLines(text, start) {
+        const {target} = this;
+        const {newLine, printCells} = this.handlers;
+        const end = skip(PLAIN_LINES, text, start);
+        const lines = text.slice(start, end).split('\r\n');
+
+        for (let i = 0, count = lines.length - 1; i < count; i++) {
+            const line = lines[i];
+
+            if (line !== '') {
+                printCells(target, line);
+            }
+
+            newLine(target);
+        }
+
+        return end;
     }
 
     withWholePairs(chunk) {

@@ -1,16 +1,22 @@
 // Puts text on the screen. "Cells" are a string with one unit a column, as a Line stores them.
+// Where they include CLUSTER, an array of `clusters` comes with them, and has its text at the same index.
 import {CLUSTER, TAIL} from '../grid/Line.js';
 import {MAX_CLUSTER} from '../limits.js';
 import {knownWidths, widthOf} from './width.js';
 
 const REPLACEMENT = '\ufffd';
+const WIDE_CLUSTER = CLUSTER + TAIL;
+
+// How `knownWidths` holds one column and two.
+const NARROW = 2;
+const WIDE = 3;
 
 /** Cells are gathered up to this many, since each addition copies the string. */
 const BATCH = 128;
 
 const wrap = (screen) => {
     // Only whole rows can be joined again when the screen is resized.
-    screen.line().wrapped = screen.left === 0 && screen.x === screen.cols - 1;
+    screen.grid.line(screen.y).wrapped = screen.left === 0 && screen.x === screen.cols - 1;
     screen.index();
     screen.x = screen.left;
 };
@@ -37,67 +43,69 @@ const makeRoom = (screen, width) => {
     return true;
 };
 
-/** Writes cells that fit before the right margin, and moves the cursor past them. */
-const put = (screen, cells, limit) => {
-    const line = screen.line();
-    const end = screen.x + cells.length;
-
-    if (screen.modes.insert) {
-        line.shift(screen.x, limit + 1, cells.length, 0);
-    }
-
-    line.write(screen.x, cells, screen.pen);
-    screen.pendingWrap = end > limit;
-    screen.x = screen.printedTo = end > limit ? limit : end;
-};
-
-const printAcrossRows = (screen, cells) => {
+const printAcrossRows = (screen, cells, clusters) => {
+    const {modes, pen} = screen;
     const length = cells.length;
 
     for (let from = 0; from < length;) {
         // With wrapping off, each character would only overwrite the one before it.
-        if (screen.pendingWrap && !screen.modes.autowrap && screen.x === screen.rightLimit() && cells[length - 1] !== TAIL) {
+        if (!modes.autowrap && screen.pendingWrap && screen.x === screen.rightLimit() && cells[length - 1] !== TAIL) {
             from = length - 1;
         }
 
-        if (makeRoom(screen, from + 1 < length && cells[from + 1] === TAIL ? 2 : 1)) {
-            const limit = screen.rightLimit();
-            const fit = from + limit + 1 - screen.x;
-            const to = fit >= length ? length : cells[fit] === TAIL ? fit - 1 : fit;
-
-            put(screen, to - from === length ? cells : cells.slice(from, to), limit);
-            from = to;
-        } else {
+        if ((screen.pendingWrap || screen.x >= screen.right) && !makeRoom(screen, from + 1 < length && cells[from + 1] === TAIL ? 2 : 1)) {
             from += 2;
+            continue;
         }
+
+        const x = screen.x;
+        const line = screen.grid.line(screen.y);
+        const limit = screen.rightLimit();
+        const fit = from + limit + 1 - x;
+        const to = fit >= length ? length : cells[fit] === TAIL ? fit - 1 : fit;
+        const piece = to - from === length ? cells : cells.slice(from, to);
+        const end = x + to - from;
+
+        if (modes.insert) {
+            line.shift(x, limit + 1, to - from, 0);
+        }
+
+        line.write(x, piece, pen);
+
+        if (clusters !== undefined) {
+            line.takeClusters(x, piece, clusters, from);
+        }
+
+        screen.pendingWrap = end > limit;
+        screen.x = screen.printedTo = end > limit ? limit : end;
+        from = to;
     }
 };
 
 /** Prints cells. ASCII text is already in that form. */
-export const printCells = (screen, text) => {
+export const printCells = (screen, text, clusters) => {
     const cells = screen.charsets.active ? screen.charsets.translate(text) : text;
     const x = screen.x;
     const end = x + cells.length;
 
-    if (end <= screen.right && !screen.pendingWrap && !screen.modes.insert) {
-        const grid = screen.grid;
-
-        grid.lines[(grid.start + screen.y) % grid.rows].write(x, cells, screen.pen);
+    if (end <= screen.right && clusters === undefined && !screen.pendingWrap && !screen.modes.insert) {
+        screen.grid.line(screen.y).write(x, cells, screen.pen);
         screen.x = screen.printedTo = end;
     } else {
-        printAcrossRows(screen, cells);
+        printAcrossRows(screen, cells, clusters);
     }
+};
+
+const cellsOf = (char, width) => {
+    if (char.length > 1) {
+        return width === 2 ? WIDE_CLUSTER : CLUSTER;
+    }
+
+    return width === 2 ? char + TAIL : char;
 };
 
 /** Prints a character that takes more than one UTF-16 unit. */
-export const printCluster = (screen, cluster, width) => {
-    if (makeRoom(screen, width)) {
-        const x = screen.x;
-
-        put(screen, width === 2 ? CLUSTER + TAIL : CLUSTER, screen.rightLimit());
-        screen.line().setCluster(x, cluster);
-    }
-};
+export const printCluster = (screen, cluster, width) => printCells(screen, cellsOf(cluster, width), [cluster]);
 
 /** The column of the character that ends at the cursor, or -1 if there is none. */
 export const previousColumn = (screen) => {
@@ -111,76 +119,95 @@ export const previousColumn = (screen) => {
     return text[x] === TAIL ? x - 1 : x;
 };
 
+const withMark = (char, mark) => (char.length + mark.length > MAX_CLUSTER ? char : char + mark);
+
+/** Adds a mark to the character that is already on the screen before the cursor. */
 const combine = (screen, mark) => {
     const x = previousColumn(screen);
 
     if (x !== -1) {
         const line = screen.line();
-        const cluster = line.charAt(x) + mark;
 
-        if (cluster.length <= MAX_CLUSTER) {
-            line.replaceChar(x, cluster);
-        }
+        line.replaceChar(x, withMark(line.charAt(x), mark));
     }
 };
 
-/** Prints the mark or surrogate at text[i], and returns the position after it. */
-const printSpecial = (screen, text, i) => {
+/** Adds a mark to the last character of some cells, and returns the new cells. */
+const addMark = (cells, clusters, mark) => {
+    const last = cells.length - 1;
+    const x = cells[last] === TAIL ? last - 1 : last;
+    const unit = cells[x];
+
+    clusters[x] = withMark(unit === CLUSTER ? clusters[x] : unit, mark);
+
+    return unit === CLUSTER ? cells : cells.slice(0, x) + (x === last ? CLUSTER : WIDE_CLUSTER);
+};
+
+/** The code point of the surrogate pair at text[i], or that of the replacement character if it is only half of one. */
+const astralAt = (text, i) => {
     const codePoint = text.codePointAt(i);
 
-    if (codePoint > 0xffff) {
-        const width = widthOf(codePoint);
-
-        if (width === 0) {
-            combine(screen, text.slice(i, i + 2));
-        } else {
-            printCluster(screen, text.slice(i, i + 2), width);
-        }
-
-        return i + 2;
-    }
-
-    if (codePoint >= 0xd800 && codePoint <= 0xdfff) {
-        printCells(screen, REPLACEMENT);
-    } else {
-        combine(screen, text[i]);
-    }
-
-    return i + 1;
+    return codePoint > 0xffff ? codePoint : 0xfffd;
 };
 
 /** Prints any characters from text[start] up to a control, and returns the position where it stopped. It may stop sooner. */
 export const printText = (screen, text, start) => {
-    const end = start + BATCH < text.length ? start + BATCH : text.length;
+    // A mark can join its character before that is printed, unless printing may drop the character or translate it.
+    const batch = screen.modes.autowrap && screen.cols > 1 && !screen.charsets.active ? BATCH : 1;
+    const end = start + batch < text.length ? start + batch : text.length;
     const widths = knownWidths;
+
+    // What comes before text[copied] is in `cells`. From there to text[i], each unit is a cell as it stands.
     let cells = '';
+    let clusters;
     let copied = start;
-    let special = false;
     let i = start;
 
-    for (; i < end; i++) {
+    while (i < end) {
         const code = text.charCodeAt(i);
 
-        if (code < 0xa0) {
-            if (code < 0x20 || code > 0x7e) {
-                break;
-            }
+        if (code < 0x7f ? code >= 0x20 : widths[code] === NARROW) {
+            i++;
+        } else if (code < 0xa0) {
+            break;
+        } else if (widths[code] === WIDE) {
+            cells += (copied === i ? text[i] : text.slice(copied, i + 1)) + TAIL;
+            copied = ++i;
         } else {
-            const width = (code & 0xf800) === 0xd800 ? 0 : widths[code] === 0 ? widthOf(code) : widths[code] - 1;
+            // A mark, a surrogate, or a character whose width has not been looked up before.
+            const codePoint = code >= 0xd800 && code <= 0xdfff ? astralAt(text, i) : code;
+            const char = codePoint > 0xffff ? text.slice(i, i + 2) : codePoint === code ? text[i] : REPLACEMENT;
+            const width = widthOf(codePoint);
 
-            if (width === 2) {
-                cells += (copied === i ? text[i] : text.slice(copied, i + 1)) + TAIL;
-                copied = i + 1;
+            if (width === 0 && copied < i) {
+                cells += text.slice(copied, i - 1) + CLUSTER;
+                (clusters ??= [])[cells.length - 1] = text[i - 1] + char;
+            } else if (width === 0 && cells !== '') {
+                cells = addMark(cells, (clusters ??= []), char);
             } else if (width === 0) {
-                special = true;
-                break;
+                combine(screen, char);
+            } else {
+                cells += copied === i ? '' : text.slice(copied, i);
+
+                if (codePoint > 0xffff) {
+                    (clusters ??= [])[cells.length] = char;
+                }
+
+                cells += cellsOf(char, width);
             }
+
+            i += char.length;
+            copied = i;
         }
     }
 
-    if (i > start) {
-        printCells(screen, copied === i ? cells : cells + text.slice(copied, i));
+    if (copied < i) {
+        cells += text.slice(copied, i);
     }
 
-    return special ? printSpecial(screen, text, i) : i;
+    if (cells !== '') {
+        printCells(screen, cells, clusters);
+    }
+
+    return i;
 };
