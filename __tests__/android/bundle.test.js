@@ -1,24 +1,19 @@
-// The JavaScript that the APK carries, made as Gradle makes it.
-import {execFileSync} from 'node:child_process';
+// What the JavaScript in the APK holds and counts on.
 import {mkdtempSync, readdirSync, rmSync, statSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {parseSync, traverse} from '@babel/core';
 import {ROOT} from '../../scripts/paths.cjs';
+import {bundleForAndroid, COMPILER, compileToBytecode} from './support/bundle.js';
 import {EXCUSED, GLOBALS, HERMES_VERSION, LACKING} from './support/hermes.js';
 import {read} from './support/sources.js';
 
 const TIMEOUT = 900000;
 
-/** React Native ships the compiler for these computers only. */
-const COMPILER = {'linux x64': 'linux64-bin', 'darwin x64': 'osx-bin', 'darwin arm64': 'osx-bin'}[`${process.platform} ${process.arch}`];
-
 let folder;
 let modules;
 
 const inFolder = (name) => path.join(folder, name);
-
-const run = (program, ...args) => execFileSync(program, args, {cwd: ROOT, stdio: 'pipe'});
 
 /** The globals that a module counts on and the watch lacks. One that it checks with `typeof` is not counted on. */
 const unmetNeeds = (code) => {
@@ -41,11 +36,7 @@ const unmetNeeds = (code) => {
 beforeAll(() => {
     folder = mkdtempSync(path.join(os.tmpdir(), 'wristsh-bundle-'));
 
-    run(
-        process.execPath,
-        ...'node_modules/react-native/cli.js bundle --platform android --dev false --minify false --entry-file index.js --max-workers 2'.split(' '),
-        ...['--bundle-output', inFolder('bundle.js'), '--sourcemap-output', inFolder('bundle.map'), '--assets-dest', inFolder('res')],
-    );
+    bundleForAndroid(folder);
 
     const lines = read(inFolder('bundle.js')).split('\n');
     const {sections} = JSON.parse(read(inFolder('bundle.map')));
@@ -96,9 +87,7 @@ test(
 (COMPILER ? test : test.skip)(
     'compiles to Hermes bytecode',
     () => {
-        run(`node_modules/hermes-compiler/hermesc/${COMPILER}/hermesc`, '-w', '-O', '-emit-binary', '-out', inFolder('bundle.hbc'), inFolder('bundle.js'));
-
-        expect(statSync(inFolder('bundle.hbc')).size).toBeGreaterThan(1e6);
+        expect(statSync(compileToBytecode(folder)).size).toBeGreaterThan(1e6);
     },
     TIMEOUT,
 );

@@ -63,6 +63,9 @@ export const TypingField = ({shell, onKeys, onClose}) => {
         return () => subscription.remove();
     }, [onClose]);
 
+    // React keeps the last field's state for a while, and it may be a password.
+    useEffect(() => () => mirror.forget(), [mirror]);
+
     return (
         secret !== null && (
             <TextInput

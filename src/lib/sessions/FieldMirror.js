@@ -41,4 +41,8 @@ export class FieldMirror {
 
         return [];
     }
+
+    forget() {
+        this.characters = [];
+    }
 }
