@@ -161,8 +161,16 @@ export class Parser {
         let table = handlers.byFinal;
         let count = 0;
         let value = 0;
+        let i = start + 2;
 
-        for (let i = start + 2; i < length; i++) {
+        // Pictures start every cell with 38;2; or 48;2;, and comparing characters is far cheaper than reading codes.
+        if (text[i + 1] === '8' && text[i + 2] === ';' && text[i + 3] === '2' && text[i + 4] === ';' && (text[i] === '3' || text[i] === '4')) {
+            values[count++] = text[i] === '3' ? 38 : 48;
+            values[count++] = 2;
+            i += 5;
+        }
+
+        for (; i < length; i++) {
             const code = text.charCodeAt(i);
 
             if (code <= 0x39 && code >= 0x30) {

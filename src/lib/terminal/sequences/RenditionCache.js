@@ -1,10 +1,13 @@
 import {Pen} from '../grid/style.js';
 import {SGR} from './rendition.js';
 
-const CAPACITY = 1024;
+const CAPACITY = 2048;
+
+/** The length of '38;5;255;1'. Longer keys may fill only half of the cache, so that a picture leaves room for everyday styles. */
+const SHORT_KEY = 10;
 
 /** A full cache starts again after this many misses. Pictures miss all the time, and must not pay for filling it. */
-const PATIENCE = 64 * CAPACITY;
+const PATIENCE = 32 * CAPACITY;
 
 const ALL_BITS = 0x7fffffff;
 
@@ -31,17 +34,20 @@ const compile = (params) => {
 export class RenditionCache {
     constructor() {
         this.known = new Map();
+        this.size = 0;
         this.misses = 0;
     }
 
     offer(key, params) {
-        if (this.misses < CAPACITY) {
+        if (this.size < (key.length > SHORT_KEY ? CAPACITY / 2 : CAPACITY)) {
             // The key is copied, or it could keep alive the whole write that it was cut from.
             this.known.set(key.split('').join(''), compile(params));
+            this.size++;
         }
 
         if (++this.misses === PATIENCE) {
             this.known.clear();
+            this.size = 0;
             this.misses = 0;
         }
     }
