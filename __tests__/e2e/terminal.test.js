@@ -134,3 +134,15 @@ test('the bell vibrates, but not for each of a burst', async () => {
 
     expect(await watch.panel('vibrations')).toBe('0 key, 1 bell');
 });
+
+test('less pages on the narrowest grid and leaves no trace, but leaves short text in place for git', async () => {
+    const watch = await open({stored: {settings: {fontSize: 16}}, shell: true});
+
+    await watch.run('clear; echo before; seq 100 | less; seq 2 | less -F');
+    await watch.shows(/^1\n2\n/);
+    await watch.crown(34);
+    await watch.shows(/^3\n4\n/);
+    await watch.page.keyboard.press('q');
+
+    expect(await watch.prompt()).toMatch(/^before\n1\n2\n+\$$/);
+});

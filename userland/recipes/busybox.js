@@ -1,9 +1,11 @@
+import {LESS_EDITS} from './less.js';
+
 export const busybox = {
     source: 'busybox',
     licences: ['LICENSE'],
     inputs: ['recipes/busybox.applets', 'recipes/busybox.config'],
     // The editor's limit counts the newline and the terminator, so its own maximum falls short of 8,192 bytes.
-    edits: [['libbb/Config.src', 'range 128 8192\n\tdefault 1024\n\tdepends on FEATURE_EDITING', 'default 1024\n\tdepends on FEATURE_EDITING']],
+    edits: [['libbb/Config.src', 'range 128 8192\n\tdefault 1024\n\tdepends on FEATURE_EDITING', 'default 1024\n\tdepends on FEATURE_EDITING'], ...LESS_EDITS],
     build: `
         export KCONFIG_NOTIMESTAMP=1
         make defconfig
