@@ -144,5 +144,5 @@ test('less pages on the narrowest grid and leaves no trace, but leaves short tex
     await watch.shows(/^3\n4\n/);
     await watch.page.keyboard.press('q');
 
-    expect(await watch.prompt()).toMatch(/^before\n1\n2\n+\$$/);
+    expect(await watch.prompt()).toBe('before\n1\n2\n$');
 });
