@@ -146,3 +146,17 @@ test('less pages on the narrowest grid and leaves no trace, but leaves short tex
 
     expect(await watch.prompt()).toBe('before\n1\n2\n$');
 });
+
+test('a system font that Skia cannot read is passed over', async () => {
+    const watch = await open({shell: true});
+
+    await watch.page.evaluate(() => {
+        window.device.modules.System.fetchFont = async () => (window.fetched = {name: 'bitmap', buffer: new ArrayBuffer(64)});
+    });
+    await watch.run('clear; echo ש');
+    await watch.page.waitForFunction(() => window.fetched);
+    await watch.run('echo still here');
+    await watch.shows('still here');
+
+    expect(watch.errors).toEqual([]);
+});

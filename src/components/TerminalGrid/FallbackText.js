@@ -70,8 +70,11 @@ export class FallbackText {
     async lookForFont(codePoint) {
         const font = await fetchFallbackFont(codePoint);
 
-        if (font !== null) {
-            FallbackText.register(Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(font.bytes)), font.name);
+        // Skia cannot read every format that a computer has fonts in.
+        const typeface = font && Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(font.bytes));
+
+        if (typeface) {
+            FallbackText.register(typeface, font.name);
             this.clear();
             this.onNewFont();
         }
