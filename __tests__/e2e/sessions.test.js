@@ -141,3 +141,15 @@ test('the crown scrolls a list', async () => {
     await watch.emit('rotary', {units: -1, dp: -64, detented: true});
     await eventually(async () => expect(await scrolled()).toBe(0));
 });
+
+test('a list that is covered in mid-scroll still follows the circle on return', async () => {
+    const watch = await open();
+
+    await watch.tap('Settings');
+    await watch.see('22 columns, 11 rows');
+
+    // The browser reports the end of a scroll late, when the list is already covered.
+    await watch.frame.evaluate(() => document.querySelector('[data-testid="rows"]').dispatchEvent(new Event('scroll')));
+    await watch.press('Back');
+    await eventually(async () => expect((await watch.control('Settings').boundingBox()).height).toBeCloseTo(48, 0));
+});

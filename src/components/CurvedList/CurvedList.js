@@ -30,6 +30,11 @@ export const CurvedList = ({children, ref}) => {
     const rimOpacity = useSharedValue(0);
 
     const onScroll = useAnimatedScrollHandler(({contentOffset, contentSize}) => {
+        // A list that was covered in mid-scroll reports no size and no offset, though it keeps its place.
+        if (contentSize.height === 0) {
+            return;
+        }
+
         offset.set(contentOffset.y);
         position.set(Math.min(1, contentOffset.y / Math.max(1, contentSize.height - FACE)));
         rimOpacity.set(withSequence(withTiming(1, {duration: 0}), withDelay(900, withTiming(0))));
