@@ -28,7 +28,6 @@ const buildSheet = (colors) => {
         text,
         strong: {...text, fontWeight: 'bold'},
         caption: {...text, fontSize: '12@ms', color: colors.muted},
-        fine: {...text, fontSize: '10@ms', color: colors.muted},
         code: {fontFamily: 'monospace', fontSize: '11@ms', color: colors.muted},
         middle: {textAlign: 'center'},
         note: {width: '144@s', paddingVertical: 2, textAlign: 'center'},

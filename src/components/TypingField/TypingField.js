@@ -11,19 +11,22 @@ import {LITERAL_INPUT} from '../Field/literalInput.js';
  */
 const BACKSPACE_DOUBT = 60;
 
-/** Whether the shell is at a password prompt; null until that is known. Any output may be a new prompt. */
-const useReadsSecret = (shell) => {
-    const [secret, setSecret] = useState(null);
+/**
+ * Whether the shell has been at a password prompt; null until that is known. Any output may be a new prompt.
+ * It stays true, because a prompt can end without Enter, and what was typed at it must not be shown then.
+ */
+const useMasked = (shell) => {
+    const [masked, setMasked] = useState(null);
 
     useEffect(() => {
-        const check = () => shell.readsSecret().then(setSecret);
+        const check = () => shell.readsSecret().then((secret) => setMasked((before) => before || secret));
 
         check();
 
         return shell.subscribe(check);
     }, [shell]);
 
-    return secret;
+    return masked;
 };
 
 /**
@@ -33,14 +36,8 @@ const useReadsSecret = (shell) => {
 export const TypingField = ({shell, onKeys, onClose}) => {
     const {colors, styles} = useTheme();
     const [mirror] = useState(() => new FieldMirror());
-    const secret = useReadsSecret(shell);
-    const [masked, setMasked] = useState(false);
+    const masked = useMasked(shell);
     const waiting = useRef(new Set());
-
-    // A prompt can end without Enter, and what was typed at it must not be shown then.
-    if (secret && !masked) {
-        setMasked(true);
-    }
 
     const onBackspace = () => {
         const keys = mirror.backspace();
@@ -67,7 +64,7 @@ export const TypingField = ({shell, onKeys, onClose}) => {
     useEffect(() => () => mirror.forget(), [mirror]);
 
     return (
-        secret !== null && (
+        masked !== null && (
             <TextInput
                 {...LITERAL_INPUT}
                 autoFocus
